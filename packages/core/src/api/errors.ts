@@ -1,0 +1,40 @@
+/** The `error` object of a failed response or a refused edit. `message` is written for users. */
+export interface ErrorDetail {
+  code: string;
+  message: string;
+  field?: string;
+}
+
+/** A failure with an HTTP status. The server and every `DataService` throw it. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly detail: ErrorDetail;
+
+  constructor(status: number, detail: ErrorDetail) {
+    super(detail.message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.detail = detail;
+  }
+}
+
+export function hasErrorStatus(error: unknown, status: number): error is ApiError {
+  return error instanceof ApiError && error.status === status;
+}
+
+export function createInvalidInputError(message: string, field?: string): ApiError {
+  return new ApiError(400, { code: 'invalid_input', message, field });
+}
+
+export function createUnauthenticatedError(): ApiError {
+  return new ApiError(401, { code: 'unauthenticated', message: 'Sign in to continue.' });
+}
+
+export function createForbiddenError(message = "Your account can't do that."): ApiError {
+  return new ApiError(403, { code: 'forbidden', message });
+}
+
+/** A private case and a missing case get this same error, so that neither can be detected. */
+export function createCaseUnavailableError(): ApiError {
+  return createForbiddenError("You can't view this timeline");
+}

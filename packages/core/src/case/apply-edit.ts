@@ -1,0 +1,106 @@
+import type { CaseEdit } from '../api/edits';
+import type { ErrorDetail } from '../api/errors';
+import type { CalendarDate, Timestamp } from '../dates/calendar-date';
+import { findEditError } from './edit-validation';
+import { VISIBILITIES, type Visibility } from './enums';
+import { createEmptyCase, mergeEdit } from './merge-edit';
+import type { EditableCase } from './types';
+
+export interface EditContext {
+  /** The id of the case that the edit addresses. */
+  caseId: string;
+  /** The ids of the cases and milestones that the account has deleted. */
+  deletedIds: ReadonlySet<string>;
+  /** The latest date that a milestone may have. */
+  today: CalendarDate;
+  now: Timestamp;
+}
+
+export interface EditResult {
+  /** The account's case after the edit. It is the `current` argument itself if nothing changed. */
+  case: EditableCase | null;
+  /** Null if the edit was applied; the caller then adds `edit.remove` to the deleted ids. */
+  error: ErrorDetail | null;
+}
+
+const CASE_EXISTS_ERROR: ErrorDetail = {
+  code: 'case_exists',
+  message: 'Your account already has a case, saved from another device.',
+};
+const CASE_DELETED_ERROR: ErrorDetail = {
+  code: 'case_deleted',
+  message: 'The case that this change belongs to is no longer on your account.',
+};
+const MILESTONE_DELETED_ERROR: ErrorDetail = {
+  code: 'milestone_deleted',
+  message: 'This milestone was deleted on another device.',
+};
+const VISIBILITY_CONFLICT_ERROR: ErrorDetail = {
+  code: 'visibility_conflict',
+  field: 'visibility',
+  message: 'Who can see your case was changed on another device, so it was not shared more widely.',
+};
+
+export function isNarrowerVisibility(visibility: Visibility, other: Visibility): boolean {
+  return VISIBILITIES.indexOf(visibility) < VISIBILITIES.indexOf(other);
+}
+
+function findConflictError(
+  current: EditableCase,
+  edit: CaseEdit,
+  deletedIds: ReadonlySet<string>,
+): ErrorDetail | null {
+  if (edit.put?.some(({ id }) => deletedIds.has(id))) return MILESTONE_DELETED_ERROR;
+  const visibility = edit.details?.visibility ?? current.visibility;
+  const isWidening = isNarrowerVisibility(current.visibility, visibility);
+  const hasConcurrentWrite = current.visibilityWrites.some(
+    ({ deviceId, revision }) => deviceId !== edit.deviceId && revision > edit.baseRevision,
+  );
+  return isWidening && hasConcurrentWrite ? VISIBILITY_CONFLICT_ERROR : null;
+}
+
+/** A refused edit still narrows visibility: privacy must not depend on the rest of it being valid. */
+function refuseEdit(
+  current: EditableCase,
+  { id, deviceId, baseRevision, details }: CaseEdit,
+  error: ErrorDetail,
+  now: Timestamp,
+): EditResult {
+  const visibility = details?.visibility ?? current.visibility;
+  if (!isNarrowerVisibility(visibility, current.visibility)) return { case: current, error };
+  const narrowingEdit = { id, deviceId, baseRevision, details: { visibility } };
+  return { case: mergeEdit(current, narrowingEdit, now), error };
+}
+
+function updateCase(current: EditableCase, edit: CaseEdit, context: EditContext): EditResult {
+  const merged = mergeEdit(current, edit, context.now);
+  const error =
+    findConflictError(current, edit, context.deletedIds) ??
+    findEditError(merged, edit, context.today);
+  return error ? refuseEdit(current, edit, error, context.now) : { case: merged, error: null };
+}
+
+function createCase(edit: CaseEdit, context: EditContext): EditResult {
+  const { stream, visibility } = edit.details ?? {};
+  if (!stream || !visibility) {
+    const field = stream ? 'visibility' : 'stream';
+    return { case: null, error: { code: 'invalid_input', field, message: `Choose a ${field}.` } };
+  }
+  const emptyCase = createEmptyCase(context.caseId, { stream, visibility }, context.now);
+  const result = updateCase(emptyCase, edit, context);
+  return result.error ? { case: null, error: result.error } : result;
+}
+
+/** Applies or refuses one edit. `current` is the account's case, or null if it has none. */
+export function applyEdit(
+  current: EditableCase | null,
+  edit: CaseEdit,
+  context: EditContext,
+): EditResult {
+  if (context.deletedIds.has(context.caseId)) return { case: current, error: CASE_DELETED_ERROR };
+  if (edit.create) {
+    return current ? { case: current, error: CASE_EXISTS_ERROR } : createCase(edit, context);
+  }
+  if (current?.id !== context.caseId) return { case: current, error: CASE_DELETED_ERROR };
+  return updateCase(current, edit, context);
+}
