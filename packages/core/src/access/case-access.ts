@@ -1,3 +1,4 @@
+import type { CaseEdit } from '../api/edits';
 import type { CaseRecord } from '../case/types';
 
 /** The signed-in user who makes a request. A visitor is represented by null. */
@@ -27,4 +28,14 @@ export function isInStatisticsPool({
   verified,
 }: Pick<CaseRecord, 'visibility' | 'source' | 'verified'>): boolean {
   return visibility !== 'private' && (source === 'user' || verified);
+}
+
+/**
+ * `own`: the account has sent edits to the id before. `foreign`: the id is, or was, that of
+ * another account's case or of an import.
+ */
+export type CaseIdStatus = 'own' | 'foreign' | 'unused';
+
+export function canSendEdits(status: CaseIdStatus, edits: readonly CaseEdit[]): boolean {
+  return status === 'own' || (status === 'unused' && edits[0]?.create === true);
 }

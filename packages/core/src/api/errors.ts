@@ -10,8 +10,8 @@ export class ApiError extends Error {
   readonly status: number;
   readonly detail: ErrorDetail;
 
-  constructor(status: number, detail: ErrorDetail) {
-    super(detail.message);
+  constructor(status: number, detail: ErrorDetail, options?: ErrorOptions) {
+    super(detail.message, options);
     this.name = 'ApiError';
     this.status = status;
     this.detail = detail;

@@ -1,6 +1,12 @@
 import type { CaseEdit } from '../api/edits';
 import type { ErrorDetail } from '../api/errors';
 import type { CalendarDate, Timestamp } from '../dates/calendar-date';
+import {
+  CASE_DELETED_ERROR,
+  CASE_EXISTS_ERROR,
+  MILESTONE_DELETED_ERROR,
+  VISIBILITY_CONFLICT_ERROR,
+} from './edit-errors';
 import { findEditError } from './edit-validation';
 import { VISIBILITIES, type Visibility } from './enums';
 import { createEmptyCase, mergeEdit } from './merge-edit';
@@ -22,24 +28,6 @@ export interface EditResult {
   /** Null if the edit was applied; the caller then adds `edit.remove` to the deleted ids. */
   error: ErrorDetail | null;
 }
-
-const CASE_EXISTS_ERROR: ErrorDetail = {
-  code: 'case_exists',
-  message: 'Your account already has a case, saved from another device.',
-};
-const CASE_DELETED_ERROR: ErrorDetail = {
-  code: 'case_deleted',
-  message: 'The case that this change belongs to is no longer on your account.',
-};
-const MILESTONE_DELETED_ERROR: ErrorDetail = {
-  code: 'milestone_deleted',
-  message: 'This milestone was deleted on another device.',
-};
-const VISIBILITY_CONFLICT_ERROR: ErrorDetail = {
-  code: 'visibility_conflict',
-  field: 'visibility',
-  message: 'Who can see your case was changed on another device, so it was not shared more widely.',
-};
 
 export function isNarrowerVisibility(visibility: Visibility, other: Visibility): boolean {
   return VISIBILITIES.indexOf(visibility) < VISIBILITIES.indexOf(other);

@@ -1,4 +1,6 @@
-import { minBy, once, sortBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { once } from 'es-toolkit/function/once';
 import { listOccupations, type Occupation } from './occupations';
 import otherTitles from './other-titles.json';
 

@@ -1,0 +1,50 @@
+import { randomBytes } from 'node:crypto';
+import type { Viewer } from '@visa-timeline/core/access/case-access';
+import type { Database } from '../db/connection';
+import { computeSha256 } from './hashing';
+
+const TOKEN_BYTE_COUNT = 32;
+const MS_PER_HOUR = 3_600_000;
+export const SESSION_LIFETIME_MS = 180 * 24 * MS_PER_HOUR;
+
+/** Returns the session's token. Only its hash is stored. */
+export async function createSession(db: Database, userId: string, now: Date): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: computeSha256(token), userId, lastUsedAt: now.toISOString() })
+    .execute();
+  return token;
+}
+
+/** Returns the user of an unexpired session, and extends it at most once an hour. */
+export async function resumeSession(
+  db: Database,
+  token: string,
+  now: Date,
+): Promise<{ viewer: Viewer; isExtended: boolean } | null> {
+  const tokenHash = computeSha256(token);
+  const session = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['id', 'isModerator', 'lastUsedAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (!session) return null;
+
+  const idleMs = now.getTime() - Date.parse(session.lastUsedAt);
+  if (idleMs > SESSION_LIFETIME_MS) return null;
+  const isExtended = idleMs > MS_PER_HOUR;
+  if (isExtended) {
+    await db
+      .updateTable('sessions')
+      .set({ lastUsedAt: now.toISOString() })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return { viewer: { id: session.id, isModerator: session.isModerator }, isExtended };
+}
+
+export async function deleteSession(db: Database, token: string): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenHash', '=', computeSha256(token)).execute();
+}

@@ -1,0 +1,113 @@
+import { canViewCase, type Viewer } from '@visa-timeline/core/access/case-access';
+import { createCaseUnavailableError } from '@visa-timeline/core/api/errors';
+import { deriveProgress } from '@visa-timeline/core/case/timeline';
+import type { CaseRecord, EditableCase } from '@visa-timeline/core/case/types';
+import { chunk, pick } from 'es-toolkit';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../db/connection';
+
+// Keeps each statement below PostgreSQL's limit of 65,535 parameters.
+const INSERT_BATCH_SIZE = 1000;
+
+const EDITABLE_COLUMNS = [
+  'stream',
+  'occupationCode',
+  'state',
+  'visibility',
+  'nickname',
+  'onshore',
+  'regional',
+  'accredited',
+  'prioritySector',
+  'revision',
+  'createdAt',
+  'lastUpdatedAt',
+] as const;
+
+/** Returns a query for whole `CaseRecord`s, to which the caller adds conditions. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
+export function selectCaseRecords(db: Database) {
+  return db
+    .selectFrom('cases')
+    .selectAll('cases')
+    .select((builder) =>
+      jsonArrayFrom(
+        builder
+          .selectFrom('milestones')
+          .select(['id', 'stage', 'date', 'note', 'dueDate', 'recordedAt'])
+          .whereRef('caseId', '=', 'cases.id')
+          .orderBy('date')
+          .orderBy('stage')
+          .orderBy('recordedAt'),
+      ).as('milestones'),
+    );
+}
+
+async function findCase(
+  db: Database,
+  column: 'id' | 'ownerId',
+  value: string,
+): Promise<CaseRecord | null> {
+  const record = await selectCaseRecords(db).where(column, '=', value).executeTakeFirst();
+  if (!record) return null;
+  // PostgreSQL formats a timestamp inside JSON in the session's time zone.
+  const milestones = record.milestones.map((milestone) => ({
+    ...milestone,
+    recordedAt: new Date(milestone.recordedAt).toISOString(),
+  }));
+  return { ...record, milestones };
+}
+
+export function findCaseByOwner(db: Database, ownerId: string): Promise<CaseRecord | null> {
+  return findCase(db, 'ownerId', ownerId);
+}
+
+/** Throws the same 403 for a missing case and for one that `viewer` may not see. */
+export async function getViewableCase(
+  db: Database,
+  caseId: string,
+  viewer: Viewer | null,
+): Promise<CaseRecord> {
+  const record = await findCase(db, 'id', caseId);
+  if (!record || !canViewCase(viewer, record)) throw createCaseUnavailableError();
+  return record;
+}
+
+async function insertMilestones(db: Database, cases: readonly EditableCase[]): Promise<void> {
+  const rows = cases.flatMap(({ id, milestones }) =>
+    milestones.map((milestone) => ({ ...milestone, caseId: id })),
+  );
+  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
+    await db.insertInto('milestones').values(batch).execute();
+  }
+}
+
+export async function insertCases(
+  transaction: Database,
+  records: readonly CaseRecord[],
+): Promise<void> {
+  for (const batch of chunk(records, INSERT_BATCH_SIZE)) {
+    const rows = batch.map(({ milestones, visibilityWrites, ...columns }) => ({
+      ...columns,
+      ...deriveProgress(milestones),
+      visibilityWrites: JSON.stringify(visibilityWrites),
+    }));
+    await transaction.insertInto('cases').values(rows).execute();
+    await insertMilestones(transaction, batch);
+  }
+}
+
+/** Writes the editable fields only, so concurrent moderation and comment counts are preserved. */
+export async function updateCase(transaction: Database, updated: EditableCase): Promise<void> {
+  await transaction
+    .updateTable('cases')
+    .set({
+      ...pick(updated, EDITABLE_COLUMNS),
+      ...deriveProgress(updated.milestones),
+      visibilityWrites: JSON.stringify(updated.visibilityWrites),
+    })
+    .where('id', '=', updated.id)
+    .execute();
+  await transaction.deleteFrom('milestones').where('caseId', '=', updated.id).execute();
+  await insertMilestones(transaction, [updated]);
+}

@@ -1,0 +1,36 @@
+import type pg from 'pg';
+import { createDatabase, type Database } from './db/connection';
+import { createRateLimiter, type RateLimiter } from './http/rate-limiter';
+import type { Mailer } from './mail/mailer';
+import type { Settings } from './settings';
+
+/** What an entry point hands to `createServer`. */
+export interface ServerDependencies {
+  settings: Settings;
+  pool: pg.Pool;
+  mailer: Mailer;
+  getNow?: () => Date;
+  /** See `AppConfig.notice`. */
+  notice?: string | null;
+}
+
+export interface ServerContext extends Required<ServerDependencies> {
+  db: Database;
+  rateLimiter: RateLimiter;
+}
+
+export function createContext({
+  getNow = () => new Date(),
+  notice = null,
+  ...dependencies
+}: ServerDependencies): ServerContext {
+  const { pool, settings } = dependencies;
+  const db = createDatabase(pool);
+  return {
+    ...dependencies,
+    getNow,
+    notice,
+    db,
+    rateLimiter: createRateLimiter(pool, settings.SECRET),
+  };
+}

@@ -1,0 +1,19 @@
+import { type Migration, Migrator } from 'kysely/migration';
+import type { Database } from './connection';
+import * as accounts from './migrations/001-accounts';
+import * as cases from './migrations/002-cases';
+
+const MIGRATIONS: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-cases': cases,
+};
+
+/** Safe to run from several processes at once: Kysely holds an advisory lock while it migrates. */
+export async function migrateDatabase(db: Database): Promise<void> {
+  const migrator = new Migrator({
+    db,
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw new Error('Database migration failed', { cause: error });
+}

@@ -1,0 +1,29 @@
+import { ApiError } from '@visa-timeline/core/api/errors';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { RateLimitError } from './rate-limiter';
+
+export function createNotFoundError(): ApiError {
+  return new ApiError(404, { code: 'not_found', message: 'No route has this method and path.' });
+}
+
+function toApiError(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return new ApiError(error.statusCode, { code: 'invalid_request', message: error.message });
+  }
+  return new ApiError(500, {
+    code: 'internal',
+    message: 'Something went wrong on our side. Try again.',
+  });
+}
+
+export function handleError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, detail } = toApiError(error);
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (error instanceof RateLimitError) reply.header('retry-after', error.retryAfterSeconds);
+  reply.code(status).send({ error: detail });
+}

@@ -1,0 +1,12 @@
+import { authRoutes } from './auth/auth-routes';
+import { caseRoutes } from './cases/case-routes';
+import type { Route } from './http/route';
+import { systemRoutes } from './system/system-routes';
+import { userRoutes } from './users/user-routes';
+
+export const ROUTES: readonly Route[] = [
+  ...systemRoutes,
+  ...authRoutes,
+  ...userRoutes,
+  ...caseRoutes,
+];

@@ -1,0 +1,75 @@
+import Joi from 'joi';
+
+const MIN_SECRET_LENGTH = 32;
+
+export interface Settings {
+  DATABASE_URL: string;
+  SMTP_URL: string;
+  MAIL_FROM: string;
+  /** An origin, with no trailing slash. */
+  PUBLIC_URL: string;
+  SECRET: string;
+  CONTACT_EMAIL: string;
+  /** The addresses or CIDR ranges of the reverse proxies, or false if there is none. */
+  TRUST_PROXY: false | string[];
+  PORT: number;
+  HOST: string;
+}
+
+export class SettingsError extends Error {}
+
+const proxyAddressSchema = Joi.string().ip({ version: ['ipv4', 'ipv6'], cidr: 'optional' });
+
+const trustProxySchema = Joi.string().custom((value: string, helpers) => {
+  if (value === 'false') return false;
+  const addresses = value.split(',').map((address) => address.trim());
+  return addresses.every((address) => !proxyAddressSchema.validate(address).error)
+    ? addresses
+    : helpers.message({
+        custom: '{{#label}} must be false or a comma-separated list of proxy addresses',
+      });
+});
+
+const originSchema = Joi.string().custom((value: string, helpers) => {
+  const origin = value.replace(/\/$/, '').toLowerCase();
+  return origin.startsWith('http') && URL.canParse(origin) && new URL(origin).origin === origin
+    ? origin
+    : helpers.message({ custom: '{{#label}} must be an http or https origin with no path' });
+});
+
+const SETTING_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
+  DATABASE_URL: Joi.string()
+    .pattern(/^postgres(ql)?:\/\//)
+    .message('{{#label}} must be a postgres:// URL')
+    .required(),
+  SMTP_URL: Joi.string()
+    .uri({ scheme: ['smtp', 'smtps'] })
+    .required(),
+  MAIL_FROM: Joi.string()
+    .pattern(/@/)
+    .message('{{#label}} must contain an e-mail address')
+    .required(),
+  PUBLIC_URL: originSchema.required(),
+  SECRET: Joi.string().min(MIN_SECRET_LENGTH).required(),
+  CONTACT_EMAIL: Joi.string().email({ tlds: false }).required(),
+  TRUST_PROXY: trustProxySchema.required(),
+  PORT: Joi.number().port().default(3000),
+  HOST: Joi.string().default('0.0.0.0'),
+};
+
+/** Reads the named settings from `environment`. Throws one error that lists every invalid one. */
+export function readSettings<Name extends keyof Settings = keyof Settings>(
+  environment: NodeJS.ProcessEnv,
+  names = Object.keys(SETTING_SCHEMAS) as Name[],
+): Pick<Settings, Name> {
+  const keys = Object.fromEntries(names.map((name) => [name, SETTING_SCHEMAS[name].empty('')]));
+  const result = Joi.object(keys).validate(
+    { ...environment },
+    { abortEarly: false, stripUnknown: true, errors: { wrap: { label: false } } },
+  );
+  if (result.error) {
+    const lines = result.error.details.map(({ message }) => `  ${message}`);
+    throw new SettingsError(['Invalid settings:', ...lines].join('\n'));
+  }
+  return result.value as Pick<Settings, Name>;
+}
