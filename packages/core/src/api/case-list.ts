@@ -4,11 +4,11 @@ import type { CalendarDate } from '../dates/calendar-date';
 import { occupationCodeSchema, stageSchema, stateSchema, streamSchema } from './case-schemas';
 import type { CaseSummary } from './cases';
 import type { Page } from './page';
-import { calendarDateSchema } from './validation';
+import { calendarDateSchema, uuidSchema } from './validation';
 
 const MAX_CURSOR_LENGTH = 100;
 
-/** Each order puts the most recent first. */
+/** Each order puts the most recent first, and cases without that date last. */
 export const CASE_SORTS = ['updated', 'lodged', 'granted'] as const;
 export type CaseSort = (typeof CASE_SORTS)[number];
 
@@ -23,10 +23,17 @@ export interface CaseFilter {
   lodgedTo?: CalendarDate;
   grantedFrom?: CalendarDate;
   grantedTo?: CalendarDate;
+  /** Bounds on the days from visa lodgement to grant. Only granted cases match them. */
+  minWaitDays?: number;
+  maxWaitDays?: number;
   /** The current stage. */
   stage?: Stage;
+  /** A case without milestones has neither status. */
   status?: 'open' | 'closed';
   activeOnly?: boolean;
+  inactiveOnly?: boolean;
+  /** The id of one case to leave out. */
+  excludeId?: string;
   /** Excludes unverified imports, as the statistics do. */
   poolOnly?: boolean;
   /**
@@ -57,9 +64,13 @@ const caseFilterKeys = {
   lodgedTo: calendarDateSchema,
   grantedFrom: calendarDateSchema,
   grantedTo: calendarDateSchema,
+  minWaitDays: Joi.number().integer().min(0),
+  maxWaitDays: Joi.number().integer().min(0),
   stage: stageSchema,
   status: Joi.string().valid('open', 'closed'),
   activeOnly: Joi.boolean(),
+  inactiveOnly: Joi.boolean(),
+  excludeId: uuidSchema,
   poolOnly: Joi.boolean(),
   similarTo: calendarDateSchema,
   sort: Joi.string().valid(...CASE_SORTS),
