@@ -3,12 +3,9 @@ import { findSequenceError } from '@visa-timeline/core/case/milestone-rules';
 import { sortMilestones } from '@visa-timeline/core/case/timeline';
 import type { DatedStage } from '@visa-timeline/core/case/types';
 import { readYesNo } from '@visa-timeline/core/reading/read-answer';
+import { isLodgementStage } from '@visa-timeline/core/reading/read-stage';
 import { readClosedStatus } from './read-status';
 import { describeCell, listFilledCells, readDateCell, type RowContext } from './sheet-cells';
-
-function isLodgementStage(stage: Stage): boolean {
-  return stage === 'nomination_lodged' || stage === 'visa_lodged';
-}
 
 function readStageCells(context: RowContext, stage: Stage): DatedStage[] {
   const cells = listFilledCells(context, stage);

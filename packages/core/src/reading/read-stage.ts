@@ -16,7 +16,7 @@ import { splitIntoWords } from './words';
 const SECTION_56_PATTERN = /\b(?:s|sec|section)[ .-]?56(?!\d)/gi;
 // ImmiAccount's statuses use the words of a request and of a skills assessment, but are neither.
 const ACCOUNT_STATUS_PATTERN = /further\s+assessment/i;
-const CONJUNCTION_PATTERN = /[+&/]|\band\b/i;
+const CONJUNCTION_PATTERN = /\+(?!ve\b)|[&/]|\band\b/i;
 const REQUEST_TOPIC_PATTERN = /\(|\b(?:for|re|regarding)\b/i;
 
 /** One part of a label: "Nom + visa lodged" has two. */
@@ -26,7 +26,11 @@ export interface StageClause {
   isNumbered: boolean;
 }
 
-function isKnownWord(word: string): boolean {
+export function isLodgementStage(stage: Stage): boolean {
+  return stage === 'nomination_lodged' || stage === 'visa_lodged';
+}
+
+export function isStageWord(word: string): boolean {
   return [SUBJECT_BY_WORD, ACTION_BY_WORD, STAGE_FILLER_WORDS, ORDINAL_WORDS].some((words) =>
     words.has(word),
   );
@@ -49,7 +53,7 @@ export function splitIntoStageWords(label: string): string[] {
 
 function readWholeLabel(label: string, defaultSubject: Subject | null): Stage[] {
   const wordLists = label.split(CONJUNCTION_PATTERN).map(splitIntoStageWords);
-  if (ACCOUNT_STATUS_PATTERN.test(label) || !wordLists.flat().every(isKnownWord)) return [];
+  if (ACCOUNT_STATUS_PATTERN.test(label) || !wordLists.flat().every(isStageWord)) return [];
   const clauses = wordLists.map(parseClause).filter(({ subject, action }) => subject ?? action);
   const sharedSubject = clauses.find(({ subject }) => subject)?.subject ?? defaultSubject;
   const sharedAction = clauses.find(({ action }) => action)?.action;

@@ -49,14 +49,14 @@ export const ACTION_BY_WORD = mapSynonyms<Action>({
   lodged: `lodged, lodge, lodgement, lodgment, submitted, submit, submission, applied, apply,
     filed, dol`,
   requested: 'requested, request, requests, asked, issued',
-  completed: 'completed, complete, done, taken, passed, cleared, positive, attended',
+  completed: 'completed, complete, done, taken, passed, cleared, positive, +ve, attended',
   received: 'received, got',
   sent: 'sent',
 });
 
 export const STAGE_FILLER_WORDS = createWordSet(`date dates dated of on at in the my our your i we
   you was were is when did both also then together subclass sc employer check checks exam exams
-  examination examinations test tests assessment co case officer letter finally yay`);
+  examination examinations test tests assessment co case officer letter direct finally yay`);
 
 /** Numbering, which only the repeatable stages may have: "2nd s56", "RFI 2". */
 export const ORDINAL_WORDS = createWordSet(
