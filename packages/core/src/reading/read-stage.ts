@@ -17,6 +17,7 @@ const SECTION_56_PATTERN = /\b(?:s|sec|section)[ .-]?56(?!\d)/gi;
 // ImmiAccount's statuses use the words of a request and of a skills assessment, but are neither.
 const ACCOUNT_STATUS_PATTERN = /further\s+assessment/i;
 const CONJUNCTION_PATTERN = /\+(?!ve\b)|[&/]|\band\b/i;
+const DEADLINE_PATTERN = /\b(?:due|deadline|extension|extended|by)\b/i;
 const REQUEST_TOPIC_PATTERN = /\(|\b(?:for|re|regarding)\b/i;
 
 /** One part of a label: "Nom + visa lodged" has two. */
@@ -68,6 +69,7 @@ function readWholeLabel(label: string, defaultSubject: Subject | null): Stage[] 
 
 /** Reads "s56 for police check", in which any words may follow the stage. */
 function readRequestWithTopic(label: string, defaultSubject: Subject | null): Stage[] {
+  if (DEADLINE_PATTERN.test(label)) return [];
   const [head = '', ...topic] = label.split(REQUEST_TOPIC_PATTERN);
   const { action } = parseClause(splitIntoWords(topic.join(' ')));
   const stages = readWholeLabel(`${head} ${action ?? ''}`, defaultSubject);
