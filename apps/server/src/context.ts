@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { type CaseIndexLoader, createCaseIndexLoader } from './cases/case-index-loader';
 import { createDatabase, type Database } from './db/connection';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter';
 import type { Mailer } from './mail/mailer';
@@ -17,6 +18,7 @@ export interface ServerDependencies {
 export interface ServerContext extends Required<ServerDependencies> {
   db: Database;
   rateLimiter: RateLimiter;
+  loadCaseIndex: CaseIndexLoader;
 }
 
 export function createContext({
@@ -32,5 +34,6 @@ export function createContext({
     notice,
     db,
     rateLimiter: createRateLimiter(pool, settings.SECRET),
+    loadCaseIndex: createCaseIndexLoader(pool),
   };
 }

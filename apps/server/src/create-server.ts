@@ -36,5 +36,9 @@ export async function createServer(
   await server.register(fastifyCookie);
   await server.register(fastifyCompress, { globalDecompression: false });
   await registerRoutes(server, ROUTES, context);
+  server.addHook('onListen', () => {
+    // If this fails, the first request that needs the index loads it.
+    context.loadCaseIndex().catch((err: unknown) => server.log.warn({ err }, 'index load failed'));
+  });
   return server;
 }

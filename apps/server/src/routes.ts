@@ -1,4 +1,5 @@
 import { authRoutes } from './auth/auth-routes';
+import { caseListRoutes } from './cases/case-list-routes';
 import { caseRoutes } from './cases/case-routes';
 import type { Route } from './http/route';
 import { systemRoutes } from './system/system-routes';
@@ -9,4 +10,5 @@ export const ROUTES: readonly Route[] = [
   ...authRoutes,
   ...userRoutes,
   ...caseRoutes,
+  ...caseListRoutes,
 ];
