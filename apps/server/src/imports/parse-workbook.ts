@@ -1,22 +1,9 @@
 import { toUtcDate } from '@visa-timeline/core/dates/calendar-date';
-import { unzipSync } from 'fflate';
-// This entry unpacks with fflate, which never exceeds the sizes that countUnpackedBytes adds up.
+// This entry unpacks with fflate, which never exceeds the sizes that the archive declares.
 import readExcelFile from 'read-excel-file/universal';
 import { SheetError } from './sheet-errors';
-import { assertByteLimit, MAX_UNPACKED_BYTES } from './sheet-limits';
 import type { Table } from './sheet-types';
-
-/** Reads the archive's directory, and unpacks nothing. */
-function countUnpackedBytes(bytes: Uint8Array): number {
-  let byteCount = 0;
-  unzipSync(bytes, {
-    filter: ({ size, originalSize }) => {
-      byteCount += Math.max(size, originalSize);
-      return false;
-    },
-  });
-  return byteCount;
-}
+import { assertWorkbookSize } from './workbook-size';
 
 function formatCell(value: unknown): string {
   if (value === null) return '';
@@ -27,7 +14,7 @@ function formatCell(value: unknown): string {
 
 export async function parseWorkbook(bytes: Uint8Array<ArrayBuffer>): Promise<Table[]> {
   try {
-    assertByteLimit('The unpacked workbook', countUnpackedBytes(bytes), MAX_UNPACKED_BYTES);
+    assertWorkbookSize(bytes);
     const tabs = await readExcelFile(new Blob([bytes]));
     return tabs.map(({ sheet, data }) => ({
       tab: sheet,

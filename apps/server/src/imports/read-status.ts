@@ -6,7 +6,7 @@ import { createWordSet } from '@visa-timeline/core/reading/words';
 /** `closed` is a status that does not say which outcome the case had. */
 export type ClosedStatus = OutcomeStage | 'closed';
 
-const CLAUSE_SEPARATOR_PATTERN = /[,;+&/(]| - |\b(?:and|with)\b/i;
+const CLAUSE_SEPARATOR_PATTERN = /[,;+&/(]| - |\b(?:and|with|without|after)\b|(?=\bno\b)/i;
 const CLOSED_WORDS = createWordSet('closed finalised finalized decided');
 const BRIDGING_VISA_WORDS = createWordSet('bridging bv bva bvb');
 

@@ -63,16 +63,16 @@ export function readDateCell(
   const reading = SERIAL_DATE_PATTERN.test(cell.text)
     ? { date: addDays(SERIAL_DATE_EPOCH, Math.floor(Number(cell.text))) }
     : readDate(cell.text, dateOrder);
-  const isMonthFirst =
-    ('error' in reading && reading.error === 'wrong_order') ||
-    MONTH_FIRST_TITLE_PATTERN.test(cell.column.title);
-  if (isMonthFirst && dateOrder === undefined) {
+  const hasOtherOrder = 'error' in reading && reading.error === 'wrong_order';
+  if (!dateOrder && (hasOtherOrder || MONTH_FIRST_TITLE_PATTERN.test(cell.column.title))) {
     throw new SheetError(
       `${formatRowLocation(context.location)}: ${describeCell(context, cell)} That date is month first. ` +
-        "Pass --dates mdy if the sheet's dates are month first, or --dates dmy if they are day first.",
+        "Pass --dates mdy|dmy: mdy if the sheet's dates are month first, dmy if they are day first.",
     );
   }
   const error = 'error' in reading ? reading : findDateError(reading.date, today);
-  if (error) messages.push(`${describeCell(context, cell)} ${error.message}`);
+  // One date in the other order puts the whole row's dates in doubt.
+  const destination = hasOtherOrder ? context.errors : messages;
+  if (error) destination.push(`${describeCell(context, cell)} ${error.message}`);
   return 'date' in reading && !error ? reading.date : null;
 }
