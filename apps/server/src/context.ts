@@ -1,9 +1,12 @@
+import type { PublishedTimes } from '@visa-timeline/core/api/published-times';
 import type pg from 'pg';
 import { type CaseIndexLoader, createCaseIndexLoader } from './cases/case-index-loader';
 import { createDatabase, type Database } from './db/connection';
+import { shareNextRun } from './db/share-next-run';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
+import { listPublishedTimes } from './stats/published-times-store';
 
 /** What an entry point hands to `createServer`. */
 export interface ServerDependencies {
@@ -19,6 +22,7 @@ export interface ServerContext extends Required<ServerDependencies> {
   db: Database;
   rateLimiter: RateLimiter;
   loadCaseIndex: CaseIndexLoader;
+  loadPublishedTimes: () => Promise<PublishedTimes[]>;
 }
 
 export function createContext({
@@ -35,5 +39,6 @@ export function createContext({
     db,
     rateLimiter: createRateLimiter(pool, settings.SECRET),
     loadCaseIndex: createCaseIndexLoader(pool),
+    loadPublishedTimes: shareNextRun(() => listPublishedTimes(db)),
   };
 }

@@ -1,7 +1,8 @@
 import type { AuthTables } from '../auth/auth-tables';
 import type { CaseTables } from '../cases/case-tables';
 import type { ImportTables } from '../imports/import-tables';
+import type { StatsTables } from '../stats/stats-tables';
 import type { UserTables } from '../users/user-tables';
 
 /** Table and column names are camelCase here and snake_case in PostgreSQL. */
-export type Tables = UserTables & AuthTables & CaseTables & ImportTables;
+export type Tables = UserTables & AuthTables & CaseTables & ImportTables & StatsTables;

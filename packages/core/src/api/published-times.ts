@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import type { Stream } from '../case/enums';
+import { MIN_MILESTONE_DATE } from '../case/milestone-rules';
 import type { CalendarDate } from '../dates/calendar-date';
 import { streamSchema } from './case-schemas';
 import { createInvalidInputError } from './errors';
@@ -7,7 +8,6 @@ import { calendarDateSchema } from './validation';
 
 const MAX_MONTHS = 120;
 const MAX_URL_LENGTH = 500;
-const MIN_PUBLISHED_DATE = '2000-01-01';
 // A pattern, because React Native's URL class does not parse hosts as browsers do.
 const DEPARTMENT_URL_PATTERN = /^https:\/\/([a-z0-9-]+\.)*homeaffairs\.gov\.au([/?#][!-~]*)?$/i;
 
@@ -28,7 +28,10 @@ const monthsSchema = Joi.number()
   .positive()
   .max(MAX_MONTHS)
   .required()
-  .messages({ '*': `Enter a number of months above 0, up to ${MAX_MONTHS}.` });
+  .messages({
+    'months.order': "The 90% time can't be shorter than the 50% time.",
+    '*': `Enter a number of months above 0, up to ${MAX_MONTHS}.`,
+  });
 
 export const publishedTimesParamsSchema = Joi.object<{ stream: Stream }>({
   stream: streamSchema.required(),
@@ -38,9 +41,7 @@ export const publishedTimesInputSchema = Joi.object<PublishedTimesInput>({
   p50Months: monthsSchema,
   p90Months: monthsSchema.custom((value: number, helpers) => {
     const [{ p50Months }] = helpers.state.ancestors as [PublishedTimesInput];
-    return value < p50Months
-      ? helpers.message({ custom: "The 90% time can't be shorter than the 50% time." })
-      : value;
+    return value < p50Months ? helpers.error('months.order') : value;
   }),
   publishedAt: calendarDateSchema.required(),
   url: Joi.string()
@@ -53,7 +54,7 @@ export const publishedTimesInputSchema = Joi.object<PublishedTimesInput>({
 
 /** Throws a 400 unless `publishedAt` is from 2000 to `today`. The schema has no clock. */
 export function assertPublishedDate(publishedAt: CalendarDate, today: CalendarDate): void {
-  if (publishedAt < MIN_PUBLISHED_DATE || publishedAt > today) {
+  if (publishedAt < MIN_MILESTONE_DATE || publishedAt > today) {
     throw createInvalidInputError('Enter a date between 2000 and today.', 'publishedAt');
   }
 }

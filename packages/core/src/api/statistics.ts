@@ -100,6 +100,8 @@ export interface QueueSummary {
 export interface Overview {
   /** Every case that the figures are drawn from, whatever its status. */
   cases: CaseCount;
+  /** The open cases that have a visa lodgement. `processingTimes` cannot count them yet. */
+  waiting: CaseCount;
   /** Null if the period has no grants. */
   processingTimes: ProcessingTimes | null;
   /** One entry for each of `MOVEMENT_WINDOWS`. */

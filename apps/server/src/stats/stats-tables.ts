@@ -1,0 +1,5 @@
+import type { PublishedTimes } from '@visa-timeline/core/api/published-times';
+
+export interface StatsTables {
+  publishedTimes: PublishedTimes;
+}
