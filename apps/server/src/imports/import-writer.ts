@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { deriveProgress } from '@visa-timeline/core/case/timeline';
-import { chunk, mapKeys, memoize, snakeCase, zip } from 'es-toolkit';
-import { type RawBuilder, sql } from 'kysely';
-import { insertCases } from '../cases/case-store';
+import { chunk, zip } from 'es-toolkit';
 import { allocateLabelNumbers } from '../cases/label-allocator';
 import type { Database } from '../db/connection';
-import type { Tables } from '../db/tables';
-import { buildImportedCase, buildMilestones, deriveActivity, pickDetails } from './imported-case';
+import { insertRows, updateById } from './bulk-statements';
+import {
+  buildCaseColumns,
+  buildMilestoneRows,
+  deriveActivity,
+  NEW_CASE_COLUMNS,
+} from './imported-case';
 import type { RowKeys } from './row-keys';
 import type { SheetCase } from './sheet-types';
 
@@ -29,24 +31,6 @@ export interface ImportWrites {
   refreshed: RowUpdate[];
 }
 
-/** Passes `rows` as one JSON parameter, which PostgreSQL casts to the column types of `table`. */
-function toRecordSet(table: keyof Tables, rows: object[]): RawBuilder<unknown> {
-  const toColumnName = memoize(snakeCase);
-  const json = JSON.stringify(rows.map((row) => mapKeys(row, (_, key) => toColumnName(key))));
-  return sql`json_populate_recordset(null::${sql.table(table)}, ${json})`;
-}
-
-/** Updates many rows in one statement. All of `rows` have `id` and the same other fields. */
-async function updateById(db: Database, table: keyof Tables, rows: object[]): Promise<void> {
-  const assignments = Object.keys(rows[0] ?? {})
-    .filter((column) => column !== 'id')
-    .map((column) => sql`${sql.ref(column)} = incoming.${sql.ref(column)}`);
-  await sql`
-    update ${sql.table(table)} as stored set ${sql.join(assignments)}
-    from ${toRecordSet(table, rows)} as incoming where stored.id = incoming.id
-  `.execute(db);
-}
-
 async function updateRowKeys(db: Database, updates: RowUpdate[]): Promise<void> {
   const rows = updates.map(({ rowId, incoming: { sheetCase, ...keys } }) => ({
     id: rowId,
@@ -67,20 +51,15 @@ async function writeRefreshed(db: Database, updates: RowUpdate[]): Promise<void>
 async function writeChanged(db: Database, updates: RowUpdate[]): Promise<void> {
   const cases = updates.map(({ caseId, incoming: { sheetCase } }) => ({
     id: caseId,
-    verified: false,
-    ...pickDetails(sheetCase),
-    ...deriveProgress(sheetCase.milestones),
-    ...deriveActivity(sheetCase),
+    ...buildCaseColumns(sheetCase),
   }));
   const milestones = updates.flatMap(({ caseId, incoming }) =>
-    buildMilestones(incoming.sheetCase).map((milestone) => ({ caseId, ...milestone })),
+    buildMilestoneRows(caseId, incoming.sheetCase),
   );
   const caseIds = cases.map(({ id }) => id);
   await updateById(db, 'cases', cases);
   await db.deleteFrom('milestones').where('caseId', 'in', caseIds).execute();
-  await sql`insert into milestones select * from ${toRecordSet('milestones', milestones)}`.execute(
-    db,
-  );
+  await insertRows(db, 'milestones', milestones);
   await updateRowKeys(db, updates);
 }
 
@@ -90,17 +69,28 @@ async function writeAdded(
   labelledRows: [IncomingRow, number][],
 ): Promise<void> {
   const additions = labelledRows.map(([{ sheetCase, ...keys }, labelNumber]) => {
-    const record = buildImportedCase(sheetCase, { id: randomUUID(), labelNumber });
-    return { record, row: { sourceId, caseId: record.id, ...keys } };
+    const caseId = randomUUID();
+    return {
+      caseRow: { id: caseId, labelNumber, ...NEW_CASE_COLUMNS, ...buildCaseColumns(sheetCase) },
+      milestoneRows: buildMilestoneRows(caseId, sheetCase),
+      importRow: { sourceId, caseId, ...keys },
+    };
   });
-  await insertCases(
+  await insertRows(
     db,
-    additions.map(({ record }) => record),
+    'cases',
+    additions.map(({ caseRow }) => caseRow),
   );
-  await db
-    .insertInto('importRows')
-    .values(additions.map(({ row }) => row))
-    .execute();
+  await insertRows(
+    db,
+    'milestones',
+    additions.flatMap(({ milestoneRows }) => milestoneRows),
+  );
+  await insertRows(
+    db,
+    'importRows',
+    additions.map(({ importRow }) => importRow),
+  );
 }
 
 export async function writeImport(

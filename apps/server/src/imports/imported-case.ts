@@ -1,9 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import { OPTIONAL_ANSWERS } from '@visa-timeline/core/case/enums';
-import type { CaseRecord, RecordedMilestone } from '@visa-timeline/core/case/types';
+import { deriveProgress } from '@visa-timeline/core/case/timeline';
+import type { CaseRecord } from '@visa-timeline/core/case/types';
 import type { CalendarDate, Timestamp } from '@visa-timeline/core/dates/calendar-date';
 import { pick } from 'es-toolkit';
-import type { ImportedContent, SheetCase } from './sheet-types';
+import type { Insertable } from 'kysely';
+import type { Tables } from '../db/tables';
+import type { SheetCase } from './sheet-types';
+
+/** The columns that a later import leaves alone. */
+export const NEW_CASE_COLUMNS = {
+  source: 'imported',
+  visibility: 'anonymous',
+  visibilityWrites: [],
+  isTextHidden: false,
+  commentCount: 0,
+  revision: 1,
+} satisfies Partial<CaseRecord>;
+
+type SheetColumns = Omit<
+  Insertable<Tables['cases']>,
+  keyof typeof NEW_CASE_COLUMNS | 'id' | 'labelNumber'
+>;
 
 export type CaseActivity = Pick<CaseRecord, 'createdAt' | 'lastUpdatedAt' | 'isActivityKnown'>;
 
@@ -23,39 +41,24 @@ export function deriveActivity({ milestones, created, updated }: SheetCase): Cas
   };
 }
 
-export function pickDetails(sheetCase: SheetCase): Omit<ImportedContent, 'milestones'> {
-  return pick(sheetCase, ['stream', 'occupationCode', 'state', ...OPTIONAL_ANSWERS]);
-}
-
-export function buildMilestones({ milestones }: SheetCase): RecordedMilestone[] {
-  return milestones.map(({ stage, date }) => ({
-    id: randomUUID(),
-    stage,
-    date,
-    note: null,
-    dueDate: null,
-    recordedAt: toTimestamp(date),
-  }));
-}
-
-export function buildImportedCase(
-  sheetCase: SheetCase,
-  { id, labelNumber }: Pick<CaseRecord, 'id' | 'labelNumber'>,
-): CaseRecord {
+export function buildCaseColumns(sheetCase: SheetCase): SheetColumns {
   return {
-    id,
-    labelNumber,
-    ownerId: null,
-    source: 'imported',
     verified: false,
-    visibility: 'anonymous',
-    visibilityWrites: [],
-    nickname: null,
-    isTextHidden: false,
-    commentCount: 0,
-    revision: 1,
-    milestones: buildMilestones(sheetCase),
-    ...pickDetails(sheetCase),
+    ...pick(sheetCase, ['stream', 'occupationCode', 'state', ...OPTIONAL_ANSWERS]),
+    ...deriveProgress(sheetCase.milestones),
     ...deriveActivity(sheetCase),
   };
+}
+
+export function buildMilestoneRows(
+  caseId: string,
+  { milestones }: SheetCase,
+): Insertable<Tables['milestones']>[] {
+  return milestones.map(({ stage, date }) => ({
+    id: randomUUID(),
+    caseId,
+    stage,
+    date,
+    recordedAt: toTimestamp(date),
+  }));
 }
