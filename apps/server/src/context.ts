@@ -1,12 +1,9 @@
-import type { PublishedTimes } from '@visa-timeline/core/api/published-times';
 import type pg from 'pg';
-import { type CaseIndexLoader, createCaseIndexLoader } from './cases/case-index-loader';
 import { createDatabase, type Database } from './db/connection';
-import { shareNextRun } from './db/share-next-run';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
-import { listPublishedTimes } from './stats/published-times-store';
+import { createStatsSources, type StatsSources } from './stats/stats-sources';
 
 /** What an entry point hands to `createServer`. */
 export interface ServerDependencies {
@@ -18,11 +15,9 @@ export interface ServerDependencies {
   notice?: string | null;
 }
 
-export interface ServerContext extends Required<ServerDependencies> {
+export interface ServerContext extends Required<ServerDependencies>, StatsSources {
   db: Database;
   rateLimiter: RateLimiter;
-  loadCaseIndex: CaseIndexLoader;
-  loadPublishedTimes: () => Promise<PublishedTimes[]>;
 }
 
 export function createContext({
@@ -38,7 +33,6 @@ export function createContext({
     notice,
     db,
     rateLimiter: createRateLimiter(pool, settings.SECRET),
-    loadCaseIndex: createCaseIndexLoader(pool),
-    loadPublishedTimes: shareNextRun(() => listPublishedTimes(db)),
+    ...createStatsSources({ pool, db, settings, getNow }),
   };
 }

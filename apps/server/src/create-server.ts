@@ -6,6 +6,7 @@ import { createContext, type ServerDependencies } from './context';
 import { createNotFoundError, handleError } from './http/error-handler';
 import { registerRoutes } from './http/register-routes';
 import { ROUTES } from './routes';
+import { registerStatsHooks } from './stats/stats-sources';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
@@ -36,9 +37,6 @@ export async function createServer(
   await server.register(fastifyCookie);
   await server.register(fastifyCompress, { globalDecompression: false });
   await registerRoutes(server, ROUTES, context);
-  server.addHook('onListen', () => {
-    // If this fails, the first request that needs the index loads it.
-    context.loadCaseIndex().catch((err: unknown) => server.log.warn({ err }, 'index load failed'));
-  });
+  registerStatsHooks(server, context);
   return server;
 }

@@ -21,3 +21,11 @@ export function definePreparedQuery<Row>(name: string, text: string): PreparedQu
 export function formatColumns(fields: readonly string[]): string {
   return fields.map((field) => `${snakeCase(field)} as "${field}"`).join(', ');
 }
+
+/** Formats each column as `Date.toISOString` does. Inside JSON it would have a local offset. */
+export function formatTimestampColumns(fields: readonly string[]): string {
+  const format = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
+  return fields
+    .map((field) => `to_char(${snakeCase(field)} at time zone 'UTC', '${format}') as "${field}"`)
+    .join(', ');
+}

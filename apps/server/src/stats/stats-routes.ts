@@ -1,3 +1,4 @@
+import { ApiError } from '@visa-timeline/core/api/errors';
 import {
   type Overview,
   overviewParamsSchema,
@@ -5,6 +6,8 @@ import {
   type PlaceInLine,
   placeInLineQuerySchema,
 } from '@visa-timeline/core/api/statistics';
+import { predictGrant } from '@visa-timeline/core/forecast/predict-grant';
+import type { TrackRecord } from '@visa-timeline/core/forecast/track-record';
 import { computeOverview } from '@visa-timeline/core/statistics/overview';
 import { computePlaceInLine } from '@visa-timeline/core/statistics/place-in-line';
 import { getRequestDate } from '../http/request-date';
@@ -31,15 +34,30 @@ export const statsRoutes: Route[] = [
     query: placeInLineQuerySchema,
     handle: async ({ query }, context): Promise<PlaceInLine> => {
       const today = getRequestDate(query, context);
-      const [figures, publishedTimes] = await Promise.all([
+      const [figures, model = null, publishedTimes] = await Promise.all([
         context.loadCaseIndex().then(({ index }) => computePlaceInLine(index, query, today)),
+        context.forecastModel.getValue(),
         context.loadPublishedTimes(),
       ]);
       return {
         ...figures,
-        forecast: null,
+        forecast: predictGrant(model, query, today),
         publishedTimes: publishedTimes.find(({ stream }) => stream === query.stream) ?? null,
       };
+    },
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/v1/stats/track-record',
+    summary: "Get the forecast's accuracy on this community's history, or null",
+    access: 'public',
+    handle: async (_input, context): Promise<TrackRecord | null> => {
+      const trackRecord = await context.trackRecord.getValue();
+      if (trackRecord === undefined) {
+        const message = "The track record isn't available right now. Try again soon.";
+        throw new ApiError(503, { code: 'track_record_unavailable', message });
+      }
+      return trackRecord;
     },
   }),
 ];
