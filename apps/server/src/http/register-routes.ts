@@ -2,6 +2,7 @@ import fastifySwagger from '@fastify/swagger';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import type Joi from 'joi';
 import type { ServerContext } from '../context';
+import { API_COMPRESSION } from './compression';
 import type { Route } from './route';
 
 declare module 'fastify' {
@@ -46,6 +47,7 @@ export async function registerRoutes(
       method: route.method,
       url: route.url,
       config: { route },
+      compress: API_COMPRESSION,
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
         const body = await route.run(request, reply, context);

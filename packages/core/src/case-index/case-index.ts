@@ -28,7 +28,7 @@ export const DEFAULT_SORT: CaseSort = 'updated';
 // Above this many changes, sorting again is faster than editing every array for each change.
 const MAX_INCREMENTAL_CHANGES = 200;
 // These three bound the memory that requests with many different filters can claim.
-const MAX_SLOTS_PER_ROW = 50;
+const MAX_SLOTS_PER_ROW = 80;
 const MIN_SLOT_BUDGET = 1_000_000;
 const MAX_MEMOIZED_RESULTS = 1000;
 
@@ -82,7 +82,7 @@ export class CaseIndex {
   memoizeResult<T>(name: string, scope: CaseFilter, today: CalendarDate, compute: () => T): T {
     const conditions = listCategoryConditions(scope, today);
     const { version } = this.getPartition(conditions);
-    const resultKey = [name, today, ...conditions.map(({ key }) => key)].join();
+    const resultKey = [name, today, ...conditions.map(([key]) => key)].join();
     const result = this.results.get(resultKey);
     if (result?.version === version) return result.value as T;
 
@@ -100,7 +100,7 @@ export class CaseIndex {
     if (!bounds) return toRange(this.getPartition([...categories, ...residuals]).getRows(sort));
     // Scanning a date range costs less than building a partition that few requests would share.
     return residuals.reduce(
-      (range, { matches }) => toRange(listRows(range).filter(matches)),
+      (range, [, matches]) => toRange(listRows(range).filter(matches)),
       narrowRange(toRange(this.getPartition(categories).getRows(sort)), sort, bounds),
     );
   }

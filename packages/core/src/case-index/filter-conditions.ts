@@ -6,10 +6,7 @@ import { type CaseRow, NO_DAY } from './case-row';
 import type { Bounds } from './sorted-rows';
 
 /** Conditions with the same `key` match the same rows. */
-export interface Condition {
-  key: string;
-  matches: (row: CaseRow) => boolean;
-}
+export type Condition = [key: string, matches: (row: CaseRow) => boolean];
 
 function isWithin(value: number, { min, max }: Bounds): boolean {
   return value >= min && value <= max;
@@ -34,10 +31,10 @@ function getStatus({ stage, closedDay }: CaseRow): CaseFilter['status'] {
 
 function buildActivityCondition(isActive: boolean, today: CalendarDate): Condition {
   const minDay = toEpochDay(today) - ACTIVE_WINDOW_DAYS;
-  return {
-    key: `active:${isActive}:${minDay}`,
-    matches: (row) => (row.closedDay !== NO_DAY || row.updatedDay >= minDay) === isActive,
-  };
+  return [
+    `active:${isActive}:${minDay}`,
+    (row) => (row.closedDay !== NO_DAY || row.updatedDay >= minDay) === isActive,
+  ];
 }
 
 /** Lists the conditions that have few possible values, so that many requests share each. */
@@ -46,16 +43,16 @@ export function listCategoryConditions(filter: CaseFilter, today: CalendarDate):
   const conditions: Condition[] = [];
   if (occupation) {
     const code = getCanonicalOccupationCode(occupation);
-    conditions.push({ key: code, matches: (row) => row.canonicalOccupationCode === code });
+    conditions.push([code, (row) => row.canonicalOccupationCode === code]);
   }
-  if (stream) conditions.push({ key: stream, matches: (row) => row.stream === stream });
-  if (filter.poolOnly) conditions.push({ key: 'pool', matches: (row) => row.isInPool });
-  if (status) conditions.push({ key: status, matches: (row) => getStatus(row) === status });
-  if (stage) conditions.push({ key: stage, matches: (row) => row.stage === stage });
-  if (state) conditions.push({ key: state, matches: (row) => row.state === state });
+  if (stream) conditions.push([stream, (row) => row.stream === stream]);
+  if (filter.poolOnly) conditions.push(['pool', (row) => row.isInPool]);
+  if (status) conditions.push([status, (row) => getStatus(row) === status]);
+  if (stage) conditions.push([stage, (row) => row.stage === stage]);
+  if (state) conditions.push([state, (row) => row.state === state]);
   if (year) {
     const bounds = toDayBounds(buildDate(year, 1, 1), buildDate(year, 12, 31));
-    conditions.push({ key: `year:${year}`, matches: (row) => isWithin(row.lodgedDay, bounds) });
+    conditions.push([`year:${year}`, (row) => isWithin(row.lodgedDay, bounds)]);
   }
   if (filter.activeOnly) conditions.push(buildActivityCondition(true, today));
   if (filter.inactiveOnly) conditions.push(buildActivityCondition(false, today));
@@ -68,17 +65,17 @@ export function listResidualConditions(filter: CaseFilter, sort: CaseSort): Cond
   const lodged = sort === 'lodged' ? null : findSortBounds(filter, 'lodged');
   if (lodged) {
     const key = `lodged:${lodged.min}:${lodged.max}`;
-    conditions.push({ key, matches: (row) => isWithin(row.lodgedDay, lodged) });
+    conditions.push([key, (row) => isWithin(row.lodgedDay, lodged)]);
   }
   const granted = sort === 'granted' ? null : findSortBounds(filter, 'granted');
   if (granted) {
     const key = `granted:${granted.min}:${granted.max}`;
-    conditions.push({ key, matches: (row) => isWithin(row.grantedDay, granted) });
+    conditions.push([key, (row) => isWithin(row.grantedDay, granted)]);
   }
   if (filter.minWaitDays !== undefined || filter.maxWaitDays !== undefined) {
     const wait = { min: filter.minWaitDays ?? 0, max: filter.maxWaitDays ?? Infinity };
     const key = `wait:${wait.min}:${wait.max}`;
-    conditions.push({ key, matches: (row) => isWithin(row.waitDays, wait) });
+    conditions.push([key, (row) => isWithin(row.waitDays, wait)]);
   }
   return conditions;
 }

@@ -19,7 +19,7 @@ export class Partition {
   /** Increases whenever a row enters or leaves. */
   version = 0;
   private readonly rowsBySort = new Map<CaseSort, CaseRow[]>();
-  private readonly subsets = new Map<string, { condition: Condition; partition: Partition }>();
+  private readonly subsets = new Map<string, { matches: Condition[1]; partition: Partition }>();
 
   constructor(
     private readonly buildRows: (sort: CaseSort) => CaseRow[],
@@ -37,12 +37,12 @@ export class Partition {
     return rows;
   }
 
-  getSubset(condition: Condition): Partition {
-    let subset = this.subsets.get(condition.key);
+  getSubset([key, matches]: Condition): Partition {
+    let subset = this.subsets.get(key);
     if (!subset) {
-      const buildRows = (sort: CaseSort): CaseRow[] => this.getRows(sort).filter(condition.matches);
-      subset = { condition, partition: new Partition(buildRows, this.usage) };
-      this.subsets.set(condition.key, subset);
+      const buildRows = (sort: CaseSort): CaseRow[] => this.getRows(sort).filter(matches);
+      subset = { matches, partition: new Partition(buildRows, this.usage) };
+      this.subsets.set(key, subset);
     }
     return subset.partition;
   }
@@ -65,8 +65,8 @@ export class Partition {
     for (const [sort, rows] of this.rowsBySort) {
       edit(rows, findLowerBound(toRange(rows), sort, getSortValue(row, sort), row.id));
     }
-    for (const { condition, partition } of this.subsets.values()) {
-      if (condition.matches(row)) partition.editArrays(row, edit);
+    for (const { matches, partition } of this.subsets.values()) {
+      if (matches(row)) partition.editArrays(row, edit);
     }
   }
 }

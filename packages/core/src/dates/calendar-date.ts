@@ -16,7 +16,9 @@ export function toEpochDay(date: CalendarDate): number {
 }
 
 export function fromEpochDay(epochDay: number): CalendarDate {
-  return toUtcDate(new Date(epochDay * MS_PER_DAY).toISOString());
+  // Several times faster than slicing toISOString().
+  const instant = new Date(epochDay * MS_PER_DAY);
+  return buildDate(instant.getUTCFullYear(), instant.getUTCMonth() + 1, instant.getUTCDate());
 }
 
 export function isCalendarDate(text: string): boolean {
@@ -26,9 +28,12 @@ export function isCalendarDate(text: string): boolean {
   return Number.isFinite(epochDay) && fromEpochDay(epochDay) === text;
 }
 
+function padNumber(value: number, length: number): string {
+  return String(value).padStart(length, '0');
+}
+
 /** Formats the parts without validating them. `month` is 1-based. */
 export function buildDate(year: number, month: number, day: number): CalendarDate {
-  const padNumber = (value: number, length: number): string => String(value).padStart(length, '0');
   return `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(day, 2)}`;
 }
 
