@@ -5,6 +5,8 @@ import type { CalendarDate } from '@visa-timeline/core/dates/calendar-date';
 import type { ForecastJobName, ForecastJobResult } from './forecast-job-main';
 
 const JOB_TIMEOUT_MS = 5 * 60_000;
+// By default V8 lets the heap grow to several times its live size before it collects garbage.
+const HEAP_FLAGS = ['--max-semi-space-size=4', '--heap-growing-percent=20'];
 
 interface JobOptions {
   databaseUrl: string;
@@ -21,7 +23,7 @@ export function runForecastJob<Name extends ForecastJobName>(
   return new Promise((resolve, reject) => {
     const loaderUrl = pathToFileURL(createRequire(import.meta.url).resolve('tsx'));
     const child = fork(new URL('forecast-job-main.ts', import.meta.url), [name, today], {
-      execArgv: ['--import', loaderUrl.href],
+      execArgv: [...HEAP_FLAGS, '--import', loaderUrl.href],
       env: { ...process.env, DATABASE_URL: databaseUrl },
       timeout: JOB_TIMEOUT_MS,
       signal,

@@ -15,6 +15,7 @@ import { Partition } from './partition';
 import {
   compareRow,
   countRows,
+  findRowIndex,
   getSortValue,
   listRows,
   narrowRange,
@@ -65,14 +66,16 @@ export class CaseIndex {
 
   /** Returns the rows that match `filter`, ascending by its sort. It ignores `similarTo`. */
   selectRows(filter: CaseFilter, today: CalendarDate): RowRange {
-    const sort = filter.sort ?? DEFAULT_SORT;
-    const matches = this.selectMatches(filter, sort, today);
-    const excludedRow = filter.excludeId && this.rowsById.get(filter.excludeId);
-    return excludedRow ? omitRow(matches, sort, excludedRow) : matches;
+    const matches = this.selectMatches(filter, today);
+    const excludedIndex = this.findExcludedIndex(filter, matches);
+    return excludedIndex === -1 ? matches : omitRow(matches, excludedIndex);
   }
 
+  /** Counts the rows of `selectRows` without copying them. */
   countCases(filter: CaseFilter, today: CalendarDate): CaseCount {
-    return { count: countRows(this.selectRows(filter, today)), filter };
+    const matches = this.selectMatches(filter, today);
+    const excludedCount = this.findExcludedIndex(filter, matches) === -1 ? 0 : 1;
+    return { count: countRows(matches) - excludedCount, filter };
   }
 
   /**
@@ -93,7 +96,13 @@ export class CaseIndex {
     return value;
   }
 
-  private selectMatches(filter: CaseFilter, sort: CaseSort, today: CalendarDate): RowRange {
+  private findExcludedIndex({ excludeId, sort }: CaseFilter, matches: RowRange): number {
+    const row = excludeId && this.rowsById.get(excludeId);
+    return row ? findRowIndex(matches, sort ?? DEFAULT_SORT, row) : -1;
+  }
+
+  private selectMatches(filter: CaseFilter, today: CalendarDate): RowRange {
+    const sort = filter.sort ?? DEFAULT_SORT;
     const categories = listCategoryConditions(filter, today);
     const residuals = listResidualConditions(filter, sort);
     const bounds = findSortBounds(filter, sort);

@@ -56,10 +56,12 @@ export function narrowRange(range: RowRange, sort: CaseSort, { min, max }: Bound
   return { rows: range.rows, start, end: Math.max(start, findLowerBound(range, sort, max + 1)) };
 }
 
-export function omitRow(range: RowRange, sort: CaseSort, row: CaseRow): RowRange {
+/** Returns the index of `row` in `range.rows`, or -1 if it is not in `range`. */
+export function findRowIndex(range: RowRange, sort: CaseSort, row: CaseRow): number {
   const index = findLowerBound(range, sort, getSortValue(row, sort), row.id);
-  if (index === range.end || range.rows[index] !== row) return range;
-  const rows = listRows(range);
-  rows.splice(index - range.start, 1);
-  return toRange(rows);
+  return index < range.end && range.rows[index] === row ? index : -1;
+}
+
+export function omitRow({ rows, start, end }: RowRange, index: number): RowRange {
+  return toRange(rows.slice(start, index).concat(rows.slice(index + 1, end)));
 }
