@@ -38,3 +38,11 @@ export function createForbiddenError(message = "Your account can't do that."): A
 export function createCaseUnavailableError(): ApiError {
   return createForbiddenError("You can't view this timeline");
 }
+
+/** Not a 401, which would end the valid session that carried the request. */
+export function createUserMismatchError(): ApiError {
+  return new ApiError(409, {
+    code: 'user_mismatch',
+    message: 'These changes belong to another account.',
+  });
+}

@@ -1,5 +1,5 @@
-import retiredCodes from './retired-codes.json';
-import titles from './titles.json';
+import retiredCodes from './retired-codes.json' with { type: 'json' };
+import titles from './titles.json' with { type: 'json' };
 
 // ANZSCO 2022 and 2013, from the Australian Bureau of Statistics (CC BY 4.0).
 const TITLE_BY_CODE = new Map<string, string>(Object.entries(titles));

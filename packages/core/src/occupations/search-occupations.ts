@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit/array/minBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { once } from 'es-toolkit/function/once';
 import { listOccupations, type Occupation } from './occupations';
-import otherTitles from './other-titles.json';
+import otherTitles from './other-titles.json' with { type: 'json' };
 
 const OTHER_TITLES_BY_CODE = new Map<string, string[]>(Object.entries(otherTitles));
 

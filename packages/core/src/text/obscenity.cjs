@@ -1,0 +1,2 @@
+// Selects the package's CommonJS entry. Its ES module entry fails under Metro on the web.
+module.exports = require('obscenity');
