@@ -71,6 +71,8 @@ export default defineConfig(
       ],
     },
   },
+  // A stand-in's methods are async only to implement the services' interfaces.
+  { files: ['dev/stand-ins/**'], rules: { '@typescript-eslint/require-await': 'off' } },
   {
     files: ['packages/core/**/*.ts', 'apps/mobile/**/*.{ts,tsx}'],
     ignores: TEST_FILES,

@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { createServer } from './create-server';
 import { createPool, withDatabase } from './db/connection';
@@ -8,7 +7,6 @@ import { serveWebApp } from './http/web-app';
 import { createSmtpMailer } from './mail/mailer';
 import { readSettings, SettingsError } from './settings';
 
-const WEB_BUILD_DIRECTORY = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 const STATEMENT_TIMEOUT_MS = 10_000;
 
 async function startServer(): Promise<void> {
@@ -21,7 +19,7 @@ async function startServer(): Promise<void> {
     { settings, pool, mailer },
     createLoggerOptions(process.stdout),
   );
-  await serveWebApp(server, WEB_BUILD_DIRECTORY);
+  await serveWebApp(server, settings.WEB_DIRECTORY);
   await server.listen({ port: settings.PORT, host: settings.HOST });
 
   closeWithGrace(async ({ err }) => {

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import Joi from 'joi';
 
 const MIN_SECRET_LENGTH = 32;
@@ -14,6 +15,8 @@ export interface Settings {
   TRUST_PROXY: false | string[];
   PORT: number;
   HOST: string;
+  /** The directory of the web build. */
+  WEB_DIRECTORY: string;
 }
 
 export class SettingsError extends Error {}
@@ -55,6 +58,7 @@ const SETTING_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
   TRUST_PROXY: trustProxySchema.required(),
   PORT: Joi.number().port().default(3000),
   HOST: Joi.string().default('0.0.0.0'),
+  WEB_DIRECTORY: Joi.string().default(fileURLToPath(new URL('../../mobile/dist', import.meta.url))),
 };
 
 /** Reads the named settings from `environment`. Throws one error that lists every invalid one. */

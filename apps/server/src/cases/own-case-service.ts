@@ -4,7 +4,7 @@ import type { OwnCase } from '@visa-timeline/core/api/cases';
 import type { EditsRequest, EditsResponse } from '@visa-timeline/core/api/edits';
 import {
   createCaseUnavailableError,
-  createUnauthenticatedError,
+  createUserMismatchError,
 } from '@visa-timeline/core/api/errors';
 import { applyEditBatch } from '@visa-timeline/core/case/apply-edit-batch';
 import { createUserCaseRecord } from '@visa-timeline/core/case/case-record';
@@ -47,7 +47,7 @@ export async function submitEdits(
   { userId, edits }: EditsRequest,
 ): Promise<EditsResponse> {
   // A browser tab can hold one user's edits while another tab signs a different user in.
-  if (userId !== owner.id) throw createUnauthenticatedError();
+  if (userId !== owner.id) throw createUserMismatchError();
 
   return db.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);

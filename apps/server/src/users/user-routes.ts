@@ -1,4 +1,5 @@
 import { userPatchSchema } from '@visa-timeline/core/api/users';
+import { findOwnCase } from '../cases/own-case-service';
 import { defineRoute, type Route } from '../http/route';
 import { getUser, recordDisclaimerAcceptance } from './user-store';
 
@@ -21,5 +22,15 @@ export const userRoutes: Route[] = [
         await recordDisclaimerAcceptance(db, viewer.id, getNow().toISOString());
       return getUser(db, viewer.id);
     },
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/v1/users/me/export',
+    summary: "Export the signed-in user's data",
+    access: 'user',
+    handle: async ({ viewer }, { db }) => ({
+      user: await getUser(db, viewer.id),
+      case: await findOwnCase(db, viewer),
+    }),
   }),
 ];

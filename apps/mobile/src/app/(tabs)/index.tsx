@@ -1,0 +1,1 @@
+export { MyTimelineScreen as default } from '../../features/my-case/timeline/my-timeline-screen';

@@ -1,0 +1,1 @@
+export { CaseDetailsScreen as default } from '../features/my-case/details/case-details-screen';

@@ -1,0 +1,1 @@
+export { TimelineDetailScreen as default } from '../../features/community/timeline-detail-screen';

@@ -1,0 +1,1 @@
+export { FilteredListScreen as default } from '../features/community/filtered-list-screen';

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../../state/connectivity';
+import { type MyCase, useMyCase } from '../../state/my-case';
+import { useUser } from '../../state/session';
+import { Banner } from '../../ui/banner';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+import { Skeleton } from '../../ui/skeleton';
+
+interface CaseGateProps {
+  title: string;
+  kind?: 'tab' | 'stack';
+  /** Renders for a signed-in user once it is known whether they have a case. */
+  children: (myCase: MyCase | null) => ReactNode;
+}
+
+export function CaseGate({ children, ...screenProps }: CaseGateProps): ReactNode {
+  const user = useUser();
+  const myCase = useMyCase();
+  const isOnline = useIsOnline();
+  if (!user) {
+    return (
+      <Screen {...screenProps}>
+        <EmptyState
+          icon={Route}
+          title="Track your own application"
+          message="Sign in to log your milestones and get an estimate for your grant. You choose who sees them."
+          action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
+        />
+      </Screen>
+    );
+  }
+  if (myCase !== undefined) return children(myCase);
+  return (
+    <Screen {...screenProps}>
+      {!isOnline && (
+        <Banner icon={CloudOff} message="You're offline. Your timeline loads when you reconnect." />
+      )}
+      <Skeleton />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { CASE_EXISTS_ERROR } from '@visa-timeline/core/case/edit-errors';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { MyCase } from '../../../state/my-case';
+import type { RefusedEdit } from '../../../state/sync/device-record';
+import { useDiscardGuard } from '../../../ui/use-discard-guard';
+import { reportSaveError } from '../form-validation';
+import { useRefusedEdit } from '../use-refused-edit';
+import { useSaveChange } from '../use-save-change';
+import {
+  type CaseFormValues,
+  fillCaseForm,
+  toCaseChange,
+  toCaseFormValues,
+} from './case-form-values';
+
+interface CaseForm {
+  form: UseFormReturn<CaseFormValues>;
+  submitForm: () => void;
+  /** Lets the screen close without asking about unsaved input. */
+  releaseGuard: () => void;
+}
+
+function fillFromRefusedEdit(values: CaseFormValues, { edit, error }: RefusedEdit): CaseFormValues {
+  // A second case brings only its milestones, so it cannot change who sees the first.
+  const isSecondCase = error.code === CASE_EXISTS_ERROR.code && values.stream !== null;
+  return fillCaseForm(values, isSecondCase ? {} : (edit.details ?? {}), edit.put ?? []);
+}
+
+export function useCaseForm(myCase: MyCase | null, onSaved: () => void): CaseForm {
+  const refused = useRefusedEdit();
+  const [initialValues] = useState(() => toCaseFormValues(myCase));
+  const form = useForm({
+    defaultValues: refused ? fillFromRefusedEdit(initialValues, refused) : initialValues,
+  });
+  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const saveChange = useSaveChange();
+
+  async function saveCase(values: CaseFormValues): Promise<void> {
+    try {
+      await saveChange(toCaseChange(values, initialValues, myCase), 'Case saved', {
+        replacedEditId: refused?.edit.id,
+      });
+    } catch (error) {
+      const date =
+        values.visa_lodged === initialValues.visa_lodged ? 'nomination_lodged' : 'visa_lodged';
+      return reportSaveError(form, error, {
+        date,
+        stage: 'visa_lodged',
+        nickname: 'nickname',
+        note: 'visibility',
+      });
+    }
+    releaseGuard();
+    onSaved();
+  }
+
+  return { form, releaseGuard, submitForm: () => void form.handleSubmit(saveCase)() };
+}

@@ -1,0 +1,16 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { shareFile } from '../platform/share';
+import { useCaseSync } from './my-case';
+import { useServices } from './services-context';
+import { useAction } from './use-action';
+
+export function useDataExport(): UseMutationResult<void, Error, void> {
+  const { data } = useServices();
+  const caseSync = useCaseSync();
+  return useAction(async () => {
+    // The export comes from the backend, so pending edits are sent first.
+    await caseSync.sync();
+    const content = JSON.stringify(await data.exportUserData(), null, 2);
+    await shareFile({ name: 'visa-timeline-export.json', mimeType: 'application/json', content });
+  });
+}

@@ -1,0 +1,57 @@
+import { getOccupationTitle } from '@visa-timeline/core/occupations/occupations';
+import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { SelectField } from '../select-field';
+import { Sheet } from '../sheet';
+import type { OccupationSearchProps } from './occupation-search';
+
+// The other titles are large, so they load only when the picker opens.
+const OccupationSearch = lazy(() => import('./occupation-search'));
+
+interface OccupationFieldProps {
+  value: string | null;
+  onChange: (code: string | null) => void;
+  anyLabel?: string;
+  error?: string;
+}
+
+export function OccupationSheet({
+  anyLabel,
+  onSelect,
+  onClose,
+}: OccupationSearchProps & { onClose: () => void }): ReactNode {
+  function handleSelect(code: string | null): void {
+    onSelect(code);
+    onClose();
+  }
+  return (
+    <Sheet title="Occupation" isFullHeight onClose={onClose}>
+      <Suspense fallback={<ActivityIndicator aria-label="Loading" />}>
+        <OccupationSearch anyLabel={anyLabel} onSelect={handleSelect} />
+      </Suspense>
+    </Sheet>
+  );
+}
+
+export function OccupationField({
+  value,
+  onChange,
+  anyLabel,
+  error,
+}: OccupationFieldProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <SelectField
+        label="Occupation"
+        valueLabel={value && `${getOccupationTitle(value)} (${value})`}
+        placeholder={anyLabel ?? 'Search by title or code'}
+        error={error}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OccupationSheet anyLabel={anyLabel} onSelect={onChange} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}
