@@ -2,13 +2,9 @@ import type { CaseRecord } from '@visa-timeline/core/case/types';
 import { insertCases } from '@visa-timeline/server/cases/case-store';
 import type { Database } from '@visa-timeline/server/db/connection';
 import { chunk } from 'es-toolkit';
+import { getOwnerEmail } from './sample-accounts';
 
 const USER_BATCH_SIZE = 5000;
-
-/** Returns the address that signs in as the owner of a seeded case. */
-export function getOwnerEmail({ labelNumber }: Pick<CaseRecord, 'labelNumber'>): string {
-  return `applicant-${labelNumber}@example.com`;
-}
 
 /** Inserts `records`, and an account for each one that has an owner. */
 export async function seedCases(db: Database, records: readonly CaseRecord[]): Promise<void> {

@@ -1,7 +1,8 @@
 import { addDays } from '@visa-timeline/core/dates/calendar-date';
 import { range } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
-import { getOwnerEmail, seedCases } from '../../dev/seed-database';
+import { getOwnerEmail } from '../../dev/sample-accounts';
+import { seedCases } from '../../dev/seed-database';
 import { buildCase } from '../support/case-builders';
 import { startTestServer } from '../support/test-server';
 

@@ -1,0 +1,46 @@
+import fastifyHttpProxy from '@fastify/http-proxy';
+import { createServer } from '@visa-timeline/server/create-server';
+import { createPool, type Database, withDatabase } from '@visa-timeline/server/db/connection';
+import { migrateDatabase } from '@visa-timeline/server/db/migrate';
+import { createSmtpMailer } from '@visa-timeline/server/mail/mailer';
+import { readSettings } from '@visa-timeline/server/settings';
+import { LOCAL_SETTINGS } from './local-settings';
+import { MODERATOR_EMAIL } from './sample-accounts';
+import { createSampleCases, SAMPLE_NOTICE } from './sample-data';
+import { seedCases } from './seed-database';
+
+async function seedEmptyDatabase(db: Database): Promise<void> {
+  if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) return;
+  await seedCases(db, createSampleCases());
+  await db.insertInto('users').values({ email: MODERATOR_EMAIL, isModerator: true }).execute();
+}
+
+/** Starts the real server on the sample community. It proxies the web app from `bundlerUrl`. */
+export async function startDevServer(
+  environment: NodeJS.ProcessEnv,
+  bundlerUrl: string,
+): Promise<void> {
+  const settings = readSettings({ ...LOCAL_SETTINGS, ...environment });
+  await withDatabase(settings.DATABASE_URL, async (db) => {
+    await migrateDatabase(db);
+    await seedEmptyDatabase(db);
+  });
+
+  const pool = createPool(settings.DATABASE_URL);
+  const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
+  const server = await createServer(
+    { settings, pool, mailer, notice: SAMPLE_NOTICE },
+    { level: 'error' },
+  );
+  // One origin for the app and the API, as in production, keeps the session cookie first-party.
+  await server.register(fastifyHttpProxy, {
+    upstream: bundlerUrl,
+    websocket: true,
+    preHandler(_request, reply, done) {
+      // The bundler's hot reload evaluates code, which the production policy forbids.
+      reply.raw.removeHeader('content-security-policy');
+      done();
+    },
+  });
+  await server.listen({ port: settings.PORT, host: settings.HOST });
+}
