@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from '../support/chromium';
+
+export default defineConfig({
+  globalSetup: './support/build-web-app.ts',
+  outputDir: '../../test-results',
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    screenshot: 'only-on-failure',
+  },
+});
