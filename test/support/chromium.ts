@@ -1,16 +1,4 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const candidates = process.env.PATH.split(delimiter).flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => join(directory, name)),
-  );
-  const path = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-  if (!path) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return path;
-}
+import { findChromium } from '../../dev/chromium-path';
 
 export function getLaunchOptions({ hasWebGl = true } = {}) {
   // SwiftShader provides WebGL on a machine without a GPU.

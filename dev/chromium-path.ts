@@ -1,0 +1,14 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const candidates = PATH.split(delimiter).flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => join(directory, name)),
+  );
+  const path = CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  if (!path) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return path;
+}
