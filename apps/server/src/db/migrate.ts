@@ -4,12 +4,14 @@ import * as accounts from './migrations/001-accounts';
 import * as cases from './migrations/002-cases';
 import * as imports from './migrations/003-imports';
 import * as publishedTimes from './migrations/004-published-times';
+import * as comments from './migrations/005-comments';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-cases': cases,
   '003-imports': imports,
   '004-published-times': publishedTimes,
+  '005-comments': comments,
 };
 
 /** Safe to run from several processes at once: Kysely holds an advisory lock while it migrates. */
