@@ -1,1 +1,6 @@
-export { CaseDetailsScreen as default } from '../features/my-case/details/case-details-screen';
+import { createLazyScreen } from '../ui/lazy-screen';
+
+export default createLazyScreen(
+  () => import('../features/my-case/editor-screens'),
+  'CaseDetailsScreen',
+);

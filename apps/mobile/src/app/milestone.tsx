@@ -1,1 +1,6 @@
-export { MilestoneScreen as default } from '../features/my-case/milestone/milestone-screen';
+import { createLazyScreen } from '../ui/lazy-screen';
+
+export default createLazyScreen(
+  () => import('../features/my-case/editor-screens'),
+  'MilestoneScreen',
+);

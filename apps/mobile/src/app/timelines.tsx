@@ -1,1 +1,6 @@
-export { FilteredListScreen as default } from '../features/community/filtered-list-screen';
+import { createLazyScreen } from '../ui/lazy-screen';
+
+export default createLazyScreen(
+  () => import('../features/community/list-screens'),
+  'FilteredListScreen',
+);

@@ -1,1 +1,6 @@
-export { VisibilityScreen as default } from '../features/my-case/details/visibility-screen';
+import { createLazyScreen } from '../ui/lazy-screen';
+
+export default createLazyScreen(
+  () => import('../features/my-case/editor-screens'),
+  'VisibilityScreen',
+);

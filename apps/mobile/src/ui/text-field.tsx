@@ -30,7 +30,7 @@ export function TextField({
           style={[
             controlStyle,
             styles.input,
-            { color: colors.text },
+            { color: colors.text, outlineColor: error ? colors.danger : colors.accent },
             inputProps.multiline && styles.multiline,
             accessory !== undefined && styles.withAccessory,
             style,

@@ -24,6 +24,8 @@ const LIGHT_COLORS = {
   attentionSoft: '#FDEDD3',
   danger: '#B3261E',
   dangerSoft: '#FCE9E7',
+  toast: '#1F2937',
+  errorToast: '#8C1D18',
   scrim: '#0D111999',
 };
 
@@ -54,6 +56,8 @@ const DARK_COLORS: Colors = {
   attentionSoft: '#3A2A10',
   danger: '#FF9C92',
   dangerSoft: '#3F1D1B',
+  toast: '#3A475B',
+  errorToast: '#8C1D18',
   scrim: '#000000B3',
 };
 

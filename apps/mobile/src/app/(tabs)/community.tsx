@@ -1,1 +1,6 @@
-export { CommunityScreen as default } from '../../features/community/community-screen';
+import { createLazyScreen } from '../../ui/lazy-screen';
+
+export default createLazyScreen(
+  () => import('../../features/community/list-screens'),
+  'CommunityScreen',
+);

@@ -1,6 +1,6 @@
 import { CASE_SORTS } from '@visa-timeline/core/api/case-list';
 import { STATES, STREAMS } from '@visa-timeline/core/case/enums';
-import { STREAM_LABELS } from '@visa-timeline/core/case/labels';
+import { SHORT_STREAM_LABELS } from '@visa-timeline/core/case/labels';
 import { getYear } from '@visa-timeline/core/dates/calendar-date';
 import { type ReactNode, useState } from 'react';
 import type { CommunityFilter } from '../../state/community-filter';
@@ -64,7 +64,7 @@ export function FilterSheet({
       )}
       <ChipsField
         label="Stream"
-        options={prependAnyOption(buildOptions(STREAMS, STREAM_LABELS))}
+        options={prependAnyOption(buildOptions(STREAMS, SHORT_STREAM_LABELS))}
         value={draft.stream}
         onChange={(stream) => updateDraft({ stream })}
       />

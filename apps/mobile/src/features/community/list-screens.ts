@@ -1,0 +1,2 @@
+export { CommunityScreen } from './community-screen';
+export { FilteredListScreen } from './filtered-list-screen';

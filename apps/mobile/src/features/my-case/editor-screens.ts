@@ -1,0 +1,3 @@
+export { CaseDetailsScreen } from './details/case-details-screen';
+export { VisibilityScreen } from './details/visibility-screen';
+export { MilestoneScreen } from './milestone/milestone-screen';
