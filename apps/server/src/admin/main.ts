@@ -1,8 +1,10 @@
 import { Command } from 'commander';
 import { createForecastCommand } from './forecast-command';
 import { createImportCommand } from './import-command';
+import { createModeratorCommand } from './moderator-command';
 
 const program = new Command('admin').description("The operator's commands.");
+program.addCommand(createModeratorCommand());
 program.addCommand(createImportCommand());
 program.addCommand(createForecastCommand());
 

@@ -1,7 +1,11 @@
 import { buildCaseView } from '@visa-timeline/core/access/case-views';
 import { caseParamsSchema } from '@visa-timeline/core/api/case-schemas';
+import { casePatchSchema } from '@visa-timeline/core/api/comment-schemas';
 import { editsRequestSchema } from '@visa-timeline/core/api/edit-schemas';
+import { runCommunityWrite } from '../comments/community-transaction';
 import { defineRoute, type Route } from '../http/route';
+import { reviewCase } from '../moderation/review-content';
+import { isImportedCase, removeImportedCase } from '../moderation/review-imports';
 import { getViewableCase } from './case-store';
 import { deleteOwnCase, findOwnCase, submitEdits } from './own-case-service';
 
@@ -44,11 +48,24 @@ export const caseRoutes: Route[] = [
     handle: ({ params, body, viewer }, context) => submitEdits(context, viewer, params.id, body),
   }),
   defineRoute({
+    method: 'PATCH',
+    url: '/v1/cases/:id',
+    summary: "Verify an imported case, or hide or restore a public case's nickname and notes",
+    access: 'moderator',
+    params: caseParamsSchema,
+    body: casePatchSchema,
+    handle: ({ params, body, viewer }, context) =>
+      runCommunityWrite(context, viewer, (write) => reviewCase(write, params.id, body)),
+  }),
+  defineRoute({
     method: 'DELETE',
     url: '/v1/cases/:id',
-    summary: "Delete the signed-in user's case",
+    summary: "Delete the signed-in user's case or, as a moderator, an imported case",
     access: 'user',
     params: caseParamsSchema,
-    handle: ({ params, viewer }, { db }) => deleteOwnCase(db, viewer, params.id),
+    handle: async ({ params, viewer }, context) =>
+      viewer.isModerator && (await isImportedCase(context.db, params.id))
+        ? runCommunityWrite(context, viewer, (write) => removeImportedCase(write, params.id))
+        : deleteOwnCase(context.db, viewer, params.id),
   }),
 ];

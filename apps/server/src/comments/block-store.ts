@@ -27,11 +27,9 @@ export async function insertBlock(
     .insertInto('blocks')
     .values({ ...block, createdAt })
     .onConflict((conflict) =>
-      conflict
-        .expression(sql`blocker_id, name_case_id, coalesce(name_label, '')`)
-        .doUpdateSet({
-          closedCaseId: sql`coalesce(excluded.closed_case_id, blocks.closed_case_id)`,
-        }),
+      conflict.expression(sql`blocker_id, name_case_id, coalesce(name_label, '')`).doUpdateSet({
+        closedCaseId: sql`coalesce(excluded.closed_case_id, blocks.closed_case_id)`,
+      }),
     )
     .execute();
 }

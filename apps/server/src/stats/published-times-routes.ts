@@ -6,7 +6,9 @@ import {
   publishedTimesParamsSchema,
 } from '@visa-timeline/core/api/published-times';
 import { toLatestLocalDate } from '@visa-timeline/core/dates/calendar-date';
+import { runCommunityWrite } from '../comments/community-transaction';
 import { defineRoute, type Route } from '../http/route';
+import { logAction } from '../moderation/moderation-log';
 import { listPublishedTimes, writePublishedTimes } from './published-times-store';
 
 export const publishedTimesRoutes: Route[] = [
@@ -27,9 +29,12 @@ export const publishedTimesRoutes: Route[] = [
     access: 'moderator',
     params: publishedTimesParamsSchema,
     body: publishedTimesInputSchema,
-    handle: async ({ params: { stream }, body }, { db, getNow }): Promise<PublishedTimes> => {
-      assertPublishedDate(body.publishedAt, toLatestLocalDate(getNow()));
-      await writePublishedTimes(db, stream, body);
+    handle: async ({ viewer, params: { stream }, body }, context): Promise<PublishedTimes> => {
+      assertPublishedDate(body.publishedAt, toLatestLocalDate(context.getNow()));
+      await runCommunityWrite(context, viewer, async (write) => {
+        await writePublishedTimes(write.transaction, stream, body);
+        await logAction(write, 'set_published_times', { detail: stream });
+      });
       return { ...body, stream };
     },
   }),
@@ -39,6 +44,10 @@ export const publishedTimesRoutes: Route[] = [
     summary: "Delete a stream's published processing times",
     access: 'moderator',
     params: publishedTimesParamsSchema,
-    handle: ({ params }, { db }) => writePublishedTimes(db, params.stream, null),
+    handle: ({ viewer, params: { stream } }, context) =>
+      runCommunityWrite(context, viewer, async (write) => {
+        await writePublishedTimes(write.transaction, stream, null);
+        await logAction(write, 'delete_published_times', { detail: stream });
+      }),
   }),
 ];

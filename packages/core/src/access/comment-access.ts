@@ -2,7 +2,7 @@ import type { PostingStatus } from '../api/comments';
 import { ApiError, createForbiddenError } from '../api/errors';
 import type { CaseRecord } from '../case/types';
 import { getAuthorName, getCaseName, isSameName } from '../comments/author-names';
-import type { CommentSource, NameKey, NamingCase } from '../comments/types';
+import type { CommentSource, NameKey, NamingCase, NewComment } from '../comments/types';
 import { isCaseOwner, type Viewer } from './case-access';
 
 /** Reports from this many accounts hide a comment, or a timeline's text, until it is reviewed. */
@@ -32,6 +32,17 @@ export function createCommentIdConflictError(): ApiError {
 
 export function createAlreadyReportedError(): ApiError {
   return new ApiError(409, { code: 'already_reported', message: "You've already reported this." });
+}
+
+export function createImportUnavailableError(): ApiError {
+  return new ApiError(404, { code: 'not_found', message: 'There is no such import.' });
+}
+
+/** Throws unless `comment`, which has the id of `stored`, is a retry of the same post. */
+export function assertRepeatedPost(stored: NewComment, comment: NewComment): void {
+  const fields = ['caseId', 'authorId', 'body'] as const;
+  if (fields.some((field) => stored[field] !== comment[field]))
+    throw createCommentIdConflictError();
 }
 
 export function isCommentBlocked(comment: CommentSource, blocks: readonly NameKey[]): boolean {

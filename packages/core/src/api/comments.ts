@@ -32,6 +32,13 @@ export interface PostingStatus {
   isBanned: boolean;
 }
 
+/** The ids of imported cases. */
+export interface OwnImports {
+  claimedIds: string[];
+  /** Unclaimed cases that could be the user's own, the closest first. */
+  matchingIds: string[];
+}
+
 /** A block or a posting ban, under the name that it was made against. */
 export interface Restriction {
   id: string;

@@ -32,6 +32,8 @@ export interface CommentRecord {
   createdAt: Timestamp;
 }
 
+export type NewComment = Omit<CommentRecord, 'serial' | 'aliasId' | 'hidden'>;
+
 /** A comment with the current state of everything that its author's name depends on. */
 export interface CommentSource extends CommentRecord, Pick<CommentAlias, 'labelNumber'> {
   thread: NamingCase;
