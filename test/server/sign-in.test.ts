@@ -123,6 +123,26 @@ describe('send limits', () => {
       await countAcceptedSends(62, (index) => postEmail({ email: `user-${index}@example.com` })),
     ).toBe(60);
   });
+
+  test('the addresses of one IPv6 /64 share a limit', async () => {
+    expect(
+      await countAcceptedSends(7, (index) => postEmail({ email: EMAIL }, `2001:db8::${index}`)),
+    ).toBe(5);
+  });
+});
+
+describe('failed sends', () => {
+  beforeEach(() => api.inbox.close());
+
+  test('do not count towards the limits of the e-mail address', async () => {
+    for (let index = 0; index < 41; index++)
+      expect((await postEmail({ email: EMAIL })).body.error.code).toBe('mail_failed');
+  });
+
+  test('leave no code to guess', async () => {
+    await postEmail({ email: EMAIL });
+    expect(await api.db.selectFrom('signInCodes').selectAll().execute()).toEqual([]);
+  });
 });
 
 describe('sessions', () => {

@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { createProviders, type Providers } from './auth/providers/providers';
 import { createDatabase, type Database } from './db/connection';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter';
 import type { Mailer } from './mail/mailer';
@@ -10,6 +11,7 @@ export interface ServerDependencies {
   settings: Settings;
   pool: pg.Pool;
   mailer: Mailer;
+  providers?: Providers;
   getNow?: () => Date;
   /** See `AppConfig.notice`. */
   notice?: string | null;
@@ -32,6 +34,7 @@ export function createContext({
     getNow,
     notice,
     db,
+    providers: dependencies.providers ?? createProviders(settings),
     rateLimiter: createRateLimiter(pool, settings.SECRET),
     ...createStatsSources({ pool, db, settings, getNow }),
   };

@@ -1,9 +1,10 @@
 import { emailCodeRequestSchema, verifyCodeRequestSchema } from '@visa-timeline/core/api/auth';
 import { defineRoute, type Route } from '../http/route';
-import { buildSignInMessage } from '../mail/sign-in-message';
 import { findOrCreateUser } from '../users/user-store';
-import { issueCode, redeemCode } from './email-codes';
-import { endSession, startSession } from './request-session';
+import { redeemCode, sendCode } from './email-codes';
+import { providerRoutes } from './providers/provider-routes';
+import { clearSessionCookie, endSession, startSession } from './request-session';
+import { deleteUserSessions } from './session-store';
 
 export const authRoutes: Route[] = [
   defineRoute({
@@ -12,11 +13,8 @@ export const authRoutes: Route[] = [
     summary: 'E-mail a sign-in code and link',
     access: 'public',
     body: emailCodeRequestSchema,
-    handle: async ({ body, request }, context) => {
-      const { attemptId, code } = await issueCode(context, body, request.ip);
-      await context.mailer.send(buildSignInMessage(body.email, code, context.settings.PUBLIC_URL));
-      return { attemptId };
-    },
+    handle: ({ body, request }, context) =>
+      sendCode(context, { ...body, userId: null }, request.ip),
   }),
   defineRoute({
     method: 'POST',
@@ -25,15 +23,28 @@ export const authRoutes: Route[] = [
     access: 'public',
     body: verifyCodeRequestSchema,
     handle: async ({ body, reply }, context) => {
-      const email = await redeemCode(context, body.attemptId, body.code);
-      return startSession(reply, context, await findOrCreateUser(context.db, email), body);
+      const email = await redeemCode(context, { ...body, userId: null });
+      return startSession(reply, context, body, (transaction) =>
+        findOrCreateUser(transaction, email),
+      );
     },
   }),
+  ...providerRoutes,
   defineRoute({
     method: 'DELETE',
     url: '/v1/auth/session',
     summary: 'End the current session',
     access: 'optional-user',
     handle: ({ reply }, context) => endSession(reply, context),
+  }),
+  defineRoute({
+    method: 'DELETE',
+    url: '/v1/auth/sessions',
+    summary: "End all the signed-in user's sessions",
+    access: 'user',
+    handle: async ({ viewer, reply }, { db }) => {
+      await deleteUserSessions(db, viewer.id);
+      clearSessionCookie(reply);
+    },
   }),
 ];

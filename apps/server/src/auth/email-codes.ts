@@ -2,29 +2,31 @@ import { randomInt, randomUUID } from 'node:crypto';
 import {
   CODE_LENGTH,
   CODE_LIFETIME_MINUTES,
+  type CodeSubmission,
   type EmailCodeRequest,
+  type EmailCodeResponse,
 } from '@visa-timeline/core/api/auth';
-import { ApiError } from '@visa-timeline/core/api/errors';
+import { createExpiredCodeError, createWrongCodeError } from '@visa-timeline/core/api/auth-errors';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/connection';
-import type { RateLimit } from '../http/rate-limiter';
+import { buildEmailChangeMessage } from '../mail/email-change-message';
+import { buildSignInMessage } from '../mail/sign-in-message';
 import { computeHmac } from './hashing';
+import { deleteRateLimits } from './rate-limit-store';
+import { sendWithinLimits } from './send-limits';
 
 const MAX_TRY_COUNT = 5;
 const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * 60_000;
 
-const SENDS_PER_EMAIL_AND_IP: RateLimit = {
-  name: 'send-email-ip',
-  maxCount: 5,
-  windowSeconds: 3600,
-};
-const SENDS_PER_IP: RateLimit = { name: 'send-ip', maxCount: 60, windowSeconds: 3600 };
-const SENDS_PER_EMAIL: RateLimit = { name: 'send-email', maxCount: 40, windowSeconds: 86_400 };
+interface CodeScope {
+  /** The user whose change of address the code confirms, or null for a sign-in code. */
+  userId: string | null;
+}
 
 /** A client cannot choose its attempt id: only one issued for the same address is kept. */
 async function resolveAttemptId(
   db: Database,
-  { email, attemptId }: EmailCodeRequest,
+  { email, attemptId, userId }: EmailCodeRequest & CodeScope,
 ): Promise<string> {
   if (!attemptId) return randomUUID();
   const attempt = await db
@@ -32,45 +34,50 @@ async function resolveAttemptId(
     .select('attemptId')
     .where('attemptId', '=', attemptId)
     .where('email', '=', email)
+    .where('userId', 'is not distinct from', userId)
     .executeTakeFirst();
   return attempt?.attemptId ?? randomUUID();
 }
 
-export async function issueCode(
-  { db, settings, rateLimiter, getNow }: ServerContext,
-  request: EmailCodeRequest,
+export async function sendCode(
+  context: ServerContext,
+  request: EmailCodeRequest & CodeScope,
   ipAddress: string,
-): Promise<{ attemptId: string; code: string }> {
-  // The daily limit is last, so that requests refused for their IP address cannot exhaust it.
-  await rateLimiter.consume(SENDS_PER_EMAIL_AND_IP, `${request.email} ${ipAddress}`);
-  await rateLimiter.consume(SENDS_PER_IP, ipAddress);
-  await rateLimiter.consume(SENDS_PER_EMAIL, request.email);
+): Promise<EmailCodeResponse> {
+  const { db, settings, getNow } = context;
+  const { email, userId } = request;
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const message = userId
+    ? buildEmailChangeMessage(email, code)
+    : buildSignInMessage(email, code, settings.PUBLIC_URL);
+  // A failed send is refunded, so it must not leave a code to guess.
+  await sendWithinLimits(context, message, ipAddress);
 
   const attemptId = await resolveAttemptId(db, request);
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   await db
     .insertInto('signInCodes')
     .values({
       attemptId,
-      email: request.email,
+      email,
+      userId,
       codeHmac: computeHmac(settings.SECRET, `${attemptId} ${code}`),
       expiresAt: new Date(getNow().getTime() + CODE_LIFETIME_MS).toISOString(),
     })
     .execute();
-  return { attemptId, code };
+  return { attemptId };
 }
 
 /** Consumes a valid code and returns the address that it was sent to. */
 export async function redeemCode(
   { db, settings, getNow }: ServerContext,
-  attemptId: string,
-  code: string,
+  { attemptId, code, userId }: CodeSubmission & CodeScope,
 ): Promise<string> {
   // The try is counted before the comparison, so concurrent guesses cannot exceed the limit.
   const liveCodes = await db
     .updateTable('signInCodes')
     .set((builder) => ({ tryCount: builder('tryCount', '+', 1) }))
     .where('attemptId', '=', attemptId)
+    .where('userId', 'is not distinct from', userId)
     .where('tryCount', '<', MAX_TRY_COUNT)
     .where('expiresAt', '>', getNow().toISOString())
     .returning('codeHmac')
@@ -85,12 +92,15 @@ export async function redeemCode(
       .executeTakeFirst();
     if (deleted) return deleted.email;
   }
-  throw new ApiError(400, {
-    code: 'invalid_code',
-    field: 'code',
-    message:
-      liveCodes.length > 0
-        ? "That code isn't right. Check the e-mail and try again."
-        : 'That code no longer works. Ask for a new one.',
-  });
+  throw liveCodes.length > 0 ? createWrongCodeError() : createExpiredCodeError();
+}
+
+/** Deletes the codes and send counters of an address that its account gives up. */
+export async function deleteAddressRecords(
+  db: Database,
+  secret: string,
+  email: string,
+): Promise<void> {
+  await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+  await deleteRateLimits(db, secret, email);
 }

@@ -4,7 +4,14 @@ import { createForbiddenError } from '@visa-timeline/core/api/errors';
 import type { User } from '@visa-timeline/core/api/users';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
-import { createSession, deleteSession, resumeSession, SESSION_LIFETIME_MS } from './session-store';
+import type { Database } from '../db/connection';
+import {
+  createSession,
+  deleteSession,
+  deleteUserSessions,
+  resumeSession,
+  SESSION_LIFETIME_MS,
+} from './session-store';
 
 const COOKIE_NAME = 'session';
 
@@ -50,21 +57,37 @@ export async function authenticateRequest(
   return session?.viewer ?? null;
 }
 
+/** `resolveUser` locks the user's row, so a concurrent change of address also ends this session. */
 export async function startSession(
   reply: FastifyReply,
   context: ServerContext,
-  user: User,
   { useCookie }: SessionOptions,
+  resolveUser: (transaction: Database) => Promise<User>,
 ): Promise<SignInResponse> {
   if (useCookie) assertSameOrigin(reply.request, context);
-  const token = await createSession(context.db, user.id, context.getNow());
-  if (!useCookie) return { token, user };
-  setSessionCookie(reply, context, token);
-  return { token: null, user };
+  const session = await context.db.transaction().execute(async (transaction) => {
+    const user = await resolveUser(transaction);
+    return { token: await createSession(transaction, user.id, context.getNow()), user };
+  });
+  if (!useCookie) return session;
+  setSessionCookie(reply, context, session.token);
+  return { ...session, token: null };
+}
+
+export function clearSessionCookie(reply: FastifyReply): void {
+  reply.clearCookie(COOKIE_NAME, { path: '/' });
 }
 
 export async function endSession(reply: FastifyReply, { db }: ServerContext): Promise<void> {
   const credential = readToken(reply.request);
   if (credential) await deleteSession(db, credential.token);
-  reply.clearCookie(COOKIE_NAME, { path: '/' });
+  clearSessionCookie(reply);
+}
+
+export function endOtherSessions(
+  request: FastifyRequest,
+  db: Database,
+  userId: string,
+): Promise<void> {
+  return deleteUserSessions(db, userId, readToken(request)?.token);
 }

@@ -48,3 +48,13 @@ export async function resumeSession(
 export async function deleteSession(db: Database, token: string): Promise<void> {
   await db.deleteFrom('sessions').where('tokenHash', '=', computeSha256(token)).execute();
 }
+
+/** Deletes all the user's sessions, except that of `keptToken`. */
+export async function deleteUserSessions(
+  db: Database,
+  userId: string,
+  keptToken?: string,
+): Promise<void> {
+  const query = db.deleteFrom('sessions').where('userId', '=', userId);
+  await (keptToken ? query.where('tokenHash', '!=', computeSha256(keptToken)) : query).execute();
+}

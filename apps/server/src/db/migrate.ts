@@ -5,6 +5,7 @@ import * as cases from './migrations/002-cases';
 import * as imports from './migrations/003-imports';
 import * as publishedTimes from './migrations/004-published-times';
 import * as comments from './migrations/005-comments';
+import * as identities from './migrations/006-identities';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-imports': imports,
   '004-published-times': publishedTimes,
   '005-comments': comments,
+  '006-identities': identities,
 };
 
 /** Safe to run from several processes at once: Kysely holds an advisory lock while it migrates. */

@@ -1,6 +1,6 @@
 import type { AppConfig } from '@visa-timeline/core/api/config';
-import { ApiError } from '@visa-timeline/core/api/errors';
 import { sql } from 'kysely';
+import { createDatabaseUnavailableError } from '../db/database-errors';
 import { defineRoute, type Route } from '../http/route';
 
 export const systemRoutes: Route[] = [
@@ -11,8 +11,7 @@ export const systemRoutes: Route[] = [
     access: 'public',
     handle: async (_input, { db }) => {
       await sql`select 1`.execute(db).catch((cause: unknown) => {
-        const detail = { code: 'database_unavailable', message: 'The database is unreachable.' };
-        throw new ApiError(503, detail, { cause });
+        throw createDatabaseUnavailableError(cause);
       });
       return { status: 'ok', database: 'ok' };
     },
@@ -22,10 +21,12 @@ export const systemRoutes: Route[] = [
     url: '/v1/config',
     summary: "Get the server's public settings",
     access: 'public',
-    handle: (_input, { settings, notice }): AppConfig => ({
+    handle: (_input, { settings, notice, providers }): AppConfig => ({
       contactEmail: settings.CONTACT_EMAIL,
       publicUrl: settings.PUBLIC_URL,
       notice,
+      googleClientId: settings.GOOGLE_CLIENT_ID ?? null,
+      hasAppleSignIn: providers.apple !== null,
     }),
   }),
   defineRoute({

@@ -30,7 +30,8 @@ export async function lockUser(transaction: Database, userId: string): Promise<v
     .executeTakeFirstOrThrow(() => createUnauthenticatedError());
 }
 
-export function findOrCreateUser(db: Database, email: string): Promise<User> {
+/** An `email` of null always creates a user. */
+export function findOrCreateUser(db: Database, email: string | null): Promise<User> {
   return (
     db
       .insertInto('users')

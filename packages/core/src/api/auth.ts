@@ -5,6 +5,9 @@ import { uuidSchema } from './validation';
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MINUTES = 10;
 
+export const PROVIDER_LABELS = { google: 'Google', apple: 'Apple' } as const;
+export type Provider = keyof typeof PROVIDER_LABELS;
+
 export interface EmailCodeRequest {
   email: string;
   /** Present on a resend, which keeps the attempt's earlier codes valid. */
@@ -20,9 +23,19 @@ export interface SessionOptions {
   useCookie?: boolean;
 }
 
-export interface VerifyCodeRequest extends SessionOptions {
+export interface CodeSubmission {
   attemptId: string;
   code: string;
+}
+
+export interface IdTokenProof {
+  idToken: string;
+  /** The random value whose hexadecimal SHA-256 digest is the token's `nonce` claim. */
+  nonce?: string;
+}
+
+export interface AppleProof extends Required<IdTokenProof> {
+  authorizationCode: string;
 }
 
 export interface SignInResponse {
@@ -49,8 +62,30 @@ export const emailCodeRequestSchema = Joi.object<EmailCodeRequest>({
   attemptId: uuidSchema,
 });
 
-export const verifyCodeRequestSchema = Joi.object<VerifyCodeRequest>({
-  attemptId: uuidSchema.required(),
-  code: codeSchema,
+const CODE_SUBMISSION_KEYS = { attemptId: uuidSchema.required(), code: codeSchema };
+
+export const codeSubmissionSchema = Joi.object<CodeSubmission>(CODE_SUBMISSION_KEYS);
+
+export const verifyCodeRequestSchema = Joi.object<CodeSubmission & SessionOptions>({
+  ...CODE_SUBMISSION_KEYS,
+  useCookie: Joi.boolean(),
+});
+
+const tokenSchema = Joi.string()
+  .max(8192)
+  .pattern(/^[!-~]+$/)
+  .message('{{#label}} must contain only visible ASCII characters');
+
+export const googleSignInRequestSchema = Joi.object<IdTokenProof & SessionOptions>({
+  idToken: tokenSchema.required(),
+  // Google's native library cannot send a nonce.
+  nonce: tokenSchema,
+  useCookie: Joi.boolean(),
+});
+
+export const appleSignInRequestSchema = Joi.object<AppleProof & SessionOptions>({
+  idToken: tokenSchema.required(),
+  nonce: tokenSchema.required(),
+  authorizationCode: tokenSchema.required(),
   useCookie: Joi.boolean(),
 });

@@ -5,4 +5,7 @@ export interface AppConfig {
   publicUrl: string;
   /** A label that the app shows above all community data. */
   notice: string | null;
+  /** The web client id, or null if Google sign-in is not configured. */
+  googleClientId: string | null;
+  hasAppleSignIn: boolean;
 }

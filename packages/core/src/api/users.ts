@@ -4,8 +4,9 @@ import type { Timestamp } from '../dates/calendar-date';
 /** Sent to its own user only. */
 export interface User {
   id: string;
-  /** Null if a sign-in provider gave no address. */
+  /** Null if the account's sign-in provider is not the authority for an address. */
   email: string | null;
+  /** Always null: the app asks for no name, and others see only a case's nickname or label. */
   displayName: string | null;
   isModerator: boolean;
   acceptedDisclaimerAt: Timestamp | null;

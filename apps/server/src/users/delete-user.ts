@@ -1,0 +1,34 @@
+import { createUnauthenticatedError } from '@visa-timeline/core/api/errors';
+import { compact } from 'es-toolkit';
+import type { FastifyBaseLogger } from 'fastify';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { deleteAddressRecords } from '../auth/email-codes';
+import { revokeRefreshTokens } from '../auth/providers/refresh-tokens';
+import { deleteRateLimits } from '../auth/rate-limit-store';
+import type { ServerContext } from '../context';
+
+export async function deleteUser(
+  context: ServerContext,
+  userId: string,
+  logger: FastifyBaseLogger,
+): Promise<void> {
+  const { db, settings } = context;
+  const refreshTokens = await db.transaction().execute(async (transaction) => {
+    // This statement is first, because its trigger takes a lock that must precede all row locks.
+    // Foreign keys cascade to the user's other rows; "returning" reads them before that.
+    const { email, identities } = await transaction
+      .deleteFrom('users')
+      .where('id', '=', userId)
+      .returning(({ selectFrom }) => [
+        'email',
+        jsonArrayFrom(
+          selectFrom('identities').select('encryptedRefreshToken').where('userId', '=', userId),
+        ).as('identities'),
+      ])
+      .executeTakeFirstOrThrow(() => createUnauthenticatedError());
+    await deleteRateLimits(transaction, settings.SECRET, userId);
+    if (email !== null) await deleteAddressRecords(transaction, settings.SECRET, email);
+    return compact(identities.map(({ encryptedRefreshToken }) => encryptedRefreshToken));
+  });
+  await revokeRefreshTokens(context, refreshTokens, logger);
+}
