@@ -15,24 +15,29 @@ export async function findFreePort() {
 
 /** Runs the production entry point. `settings` needs DATABASE_URL, SMTP_URL and PORT. */
 export async function startServerProcess(settings) {
-  const url = `http://localhost:${settings.PORT}`;
+  const PUBLIC_URL = `http://localhost:${settings.PORT}`;
   const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts'], {
     cwd: REPOSITORY_ROOT,
-    env: { ...process.env, ...LOCAL_SETTINGS, PUBLIC_URL: url, HOST: '127.0.0.1', ...settings },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    env: { ...process.env, ...LOCAL_SETTINGS, PUBLIC_URL, HOST: '127.0.0.1', ...settings },
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
-  const exit = once(child, 'exit');
+  const exit = once(child, 'close');
   let output = '';
-  await new Promise((resolve, reject) => {
+  child.stderr.on('data', (chunk) => (output += chunk));
+  const port = await new Promise((resolve, reject) => {
     child.stdout.on('data', (chunk) => {
       output += chunk;
-      if (String(chunk).includes('Server listening')) resolve();
+      const match = /Server listening at http:\S+?:(\d+)/.exec(chunk);
+      if (match) resolve(match[1]);
     });
-    exit.then(([exitCode]) => reject(new Error(`The server exited with code ${exitCode}`)));
+    exit.then(([exitCode]) =>
+      reject(new Error(`The server exited with code ${exitCode}:\n${output}`)),
+    );
   });
 
   return {
-    url,
+    url: `http://localhost:${port}`,
+    /** Returns what the server and its child processes wrote to stdout and stderr. */
     getOutput: () => output,
     /** Resolves to the exit code. */
     async stop(signal = 'SIGTERM') {

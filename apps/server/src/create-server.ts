@@ -4,11 +4,13 @@ import fastifyHelmet from '@fastify/helmet';
 import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { createContext, type ServerDependencies } from './context';
 import { createNotFoundError, handleError } from './http/error-handler';
+import { PrivateLogController } from './http/logging';
 import { registerRoutes } from './http/register-routes';
+import { limitBodyDepth, limitRequestRate, REQUEST_LIMITS } from './http/request-limits';
+import { createHelmetOptions } from './http/security-headers';
 import { ROUTES } from './routes';
 import { registerStatsHooks } from './stats/stats-sources';
-
-const MAX_BODY_BYTES = 256 * 1024;
+import { scheduleCleanup } from './system/expired-rows';
 
 /** Builds the API server. The caller adds the web app, listens, and closes the pool. */
 export async function createServer(
@@ -18,25 +20,21 @@ export async function createServer(
   const context = createContext(dependencies);
   const server = fastify({
     logger,
-    bodyLimit: MAX_BODY_BYTES,
+    logController: new PrivateLogController(),
+    ...REQUEST_LIMITS,
     trustProxy: context.settings.TRUST_PROXY,
     frameworkErrors: handleError,
   });
   server.setErrorHandler(handleError);
   server.setNotFoundHandler((request, reply) => handleError(createNotFoundError(), request, reply));
 
-  await server.register(fastifyHelmet, {
-    contentSecurityPolicy: {
-      directives: {
-        // The chart engine is WebAssembly.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        upgradeInsecureRequests: context.settings.PUBLIC_URL.startsWith('https:') ? [] : null,
-      },
-    },
-  });
+  await server.register(fastifyHelmet, createHelmetOptions(context.settings));
   await server.register(fastifyCookie);
   await server.register(fastifyCompress, { globalDecompression: false });
+  limitRequestRate(server, context.settings.REQUESTS_PER_MINUTE);
+  limitBodyDepth(server);
   await registerRoutes(server, ROUTES, context);
   registerStatsHooks(server, context);
+  scheduleCleanup(server, context);
   return server;
 }

@@ -1,35 +1,48 @@
 import closeWithGrace from 'close-with-grace';
+import { compact } from 'es-toolkit';
 import { createServer } from './create-server';
-import { createPool, withDatabase } from './db/connection';
+import { createRequestPool, withDatabase } from './db/connection';
 import { migrateDatabase } from './db/migrate';
 import { createLoggerOptions } from './http/logging';
-import { serveWebApp } from './http/web-app';
+import { REQUEST_LIMITS } from './http/request-limits';
+import { assertWebBuildExists, serveWebApp } from './http/web-app';
 import { createSmtpMailer } from './mail/mailer';
-import { readSettings, SettingsError } from './settings';
+import { readSettings } from './settings';
+import { exitWithError } from './system/serialize-error';
 
-const STATEMENT_TIMEOUT_MS = 10_000;
+const SHUTDOWN_TIMEOUT_MS = REQUEST_LIMITS.handlerTimeout + 3000;
 
 async function startServer(): Promise<void> {
   const settings = readSettings(process.env);
+  assertWebBuildExists(settings.WEB_DIRECTORY);
   await withDatabase(settings.DATABASE_URL, migrateDatabase);
 
-  const pool = createPool(settings.DATABASE_URL, { statement_timeout: STATEMENT_TIMEOUT_MS });
+  const pool = createRequestPool(settings.DATABASE_URL);
   const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
   const server = await createServer(
     { settings, pool, mailer },
     createLoggerOptions(process.stdout),
   );
   await serveWebApp(server, settings.WEB_DIRECTORY);
-  await server.listen({ port: settings.PORT, host: settings.HOST });
 
-  closeWithGrace(async ({ err }) => {
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, onSecondError: exitWithError }, async ({ err }) => {
     if (err) server.log.fatal({ err }, 'uncaught error');
+    server.log.info('shutting down');
+    // A connection with a request in progress would otherwise stay open after its response.
+    server.server.keepAliveTimeout = 1;
     await server.close();
     await pool.end();
   });
+  await server.listen({ port: settings.PORT, host: settings.HOST });
+}
+
+function describeError(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  const causes: unknown[] = error instanceof AggregateError ? error.errors : [error.cause];
+  return compact([error.message, ...compact(causes).map(describeError)]).join(': ');
 }
 
 await startServer().catch((error: unknown) => {
-  console.error(error instanceof SettingsError ? error.message : error);
+  console.error(describeError(error));
   process.exit(1);
 });

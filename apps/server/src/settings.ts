@@ -1,9 +1,14 @@
+import { isAbsolute } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import Joi from 'joi';
+import {
+  PROVIDER_SETTING_SCHEMAS,
+  type ProviderSettings,
+} from './auth/providers/provider-settings';
 
 const MIN_SECRET_LENGTH = 32;
 
-export interface Settings {
+export interface Settings extends ProviderSettings {
   DATABASE_URL: string;
   SMTP_URL: string;
   MAIL_FROM: string;
@@ -17,9 +22,14 @@ export interface Settings {
   HOST: string;
   /** The directory of the web build. */
   WEB_DIRECTORY: string;
+  /** The limit for one client address in one server process. */
+  REQUESTS_PER_MINUTE: number;
+  /** The Apple team id and the bundle identifier, joined by a full stop. */
+  IOS_APP_ID?: string;
+  ANDROID_PACKAGE?: string;
+  /** The SHA-256 fingerprints of the app's signing certificates, comma-separated. */
+  ANDROID_CERT_FINGERPRINTS?: string;
 }
-
-export class SettingsError extends Error {}
 
 const proxyAddressSchema = Joi.string().ip({ version: ['ipv4', 'ipv6'], cidr: 'optional' });
 
@@ -40,6 +50,10 @@ const originSchema = Joi.string().custom((value: string, helpers) => {
     : helpers.message({ custom: '{{#label}} must be an http or https origin with no path' });
 });
 
+const absolutePathSchema = Joi.string().custom((value: string, helpers) =>
+  isAbsolute(value) ? value : helpers.message({ custom: '{{#label}} must be an absolute path' }),
+);
+
 const SETTING_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
   DATABASE_URL: Joi.string()
     .pattern(/^postgres(ql)?:\/\//)
@@ -58,7 +72,24 @@ const SETTING_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
   TRUST_PROXY: trustProxySchema.required(),
   PORT: Joi.number().port().default(3000),
   HOST: Joi.string().default('0.0.0.0'),
-  WEB_DIRECTORY: Joi.string().default(fileURLToPath(new URL('../../mobile/dist', import.meta.url))),
+  WEB_DIRECTORY: absolutePathSchema.default(
+    fileURLToPath(new URL('../../mobile/dist', import.meta.url)),
+  ),
+  REQUESTS_PER_MINUTE: Joi.number().integer().min(1).default(6000),
+  IOS_APP_ID: Joi.string()
+    .pattern(/^[A-Z0-9]{10}\.[\w.-]+$/)
+    .message('{{#label}} must be a team id and a bundle identifier, like ABCDE12345.com.example'),
+  ANDROID_PACKAGE: Joi.string()
+    .pattern(/^\w+(\.\w+)+$/)
+    .message('{{#label}} must be a package name, like com.example'),
+  ANDROID_CERT_FINGERPRINTS: Joi.string()
+    .uppercase()
+    .replace(/\s/g, '')
+    .pattern(/^(([0-9A-F]{2}:){31}[0-9A-F]{2}(,(?!$)|$))+$/)
+    .message('{{#label}} must be a comma-separated list of SHA-256 fingerprints, like AB:CD:...')
+    .when('ANDROID_PACKAGE', { is: Joi.exist(), then: Joi.required(), otherwise: Joi.forbidden() })
+    .messages({ 'any.unknown': '{{#label}} needs ANDROID_PACKAGE' }),
+  ...PROVIDER_SETTING_SCHEMAS,
 };
 
 /** Reads the named settings from `environment`. Throws one error that lists every invalid one. */
@@ -73,7 +104,7 @@ export function readSettings<Name extends keyof Settings = keyof Settings>(
   );
   if (result.error) {
     const lines = result.error.details.map(({ message }) => `  ${message}`);
-    throw new SettingsError(['Invalid settings:', ...lines].join('\n'));
+    throw new Error(['Invalid settings:', ...lines].join('\n'));
   }
   return result.value as Pick<Settings, Name>;
 }

@@ -1,5 +1,6 @@
 import { ApiError } from '@visa-timeline/core/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { createDatabaseUnavailableError, isDatabaseUnavailable } from '../db/database-errors';
 import { RateLimitError } from './rate-limiter';
 
 export function createNotFoundError(): ApiError {
@@ -10,6 +11,10 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError(error.statusCode, { code: 'invalid_request', message: error.message });
+  }
+  if (isDatabaseUnavailable(error)) return createDatabaseUnavailableError(error);
+  if (error.code === 'FST_ERR_HANDLER_TIMEOUT') {
+    return new ApiError(503, { code: 'timeout', message: 'That took too long. Try again.' });
   }
   return new ApiError(500, {
     code: 'internal',

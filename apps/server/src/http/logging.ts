@@ -1,16 +1,16 @@
-import type { FastifyRequest, FastifyServerOptions } from 'fastify';
+import {
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+  LogController,
+} from 'fastify';
+import { serializeError } from '../system/serialize-error';
 
-type SerializedError = { type: string; message: string; stack: string; cause?: SerializedError };
-
-/** Omits the message: those of PostgreSQL and SMTP errors can quote addresses and users' text. */
-function serializeError(error: Error & { code?: string }): SerializedError {
-  const frames = error.stack?.split('\n').filter((line) => line.startsWith('    at ')) ?? [];
-  return {
-    type: error.name,
-    message: error.code ?? '',
-    stack: frames.join('\n'),
-    cause: error.cause instanceof Error ? serializeError(error.cause) : undefined,
-  };
+/** Replaces the one message of Fastify's that would quote a request's URL. */
+export class PrivateLogController extends LogController {
+  override headersAlreadySent(err: Error, _request: FastifyRequest, reply: FastifyReply): void {
+    reply.log.warn({ err }, 'headers already sent');
+  }
 }
 
 /** Logs a request's route pattern, never its URL, headers or IP address. */
@@ -20,6 +20,13 @@ export function createLoggerOptions(stream: NodeJS.WritableStream): FastifyServe
     serializers: {
       req: (request: FastifyRequest) => ({ method: request.method, url: request.routeOptions.url }),
       err: serializeError,
+    },
+    hooks: {
+      logMethod(args, writeLog) {
+        // Given an error and no message, pino would log the error's own message.
+        if (args.length === 1 && typeof args[0] === 'object') args.push('unexpected error');
+        writeLog.apply(this, args);
+      },
     },
   };
 }
