@@ -13,7 +13,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'integration',
-          include: ['test/{server,contract,faults}/**/*.test.ts'],
+          include: ['test/{server,contract,faults,native}/**/*.test.ts'],
           globalSetup: 'test/support/global-setup.ts',
         },
       },
