@@ -6,12 +6,16 @@ import { createSmtpMailer } from '@visa-timeline/server/mail/mailer';
 import { readSettings } from '@visa-timeline/server/settings';
 import { LOCAL_SETTINGS } from './local-settings';
 import { MODERATOR_EMAIL } from './sample-accounts';
+import { simulateContent } from './sample-community/simulate-content';
 import { createSampleCases, SAMPLE_NOTICE } from './sample-data';
+import { seedContent } from './seed-content';
 import { seedCases } from './seed-database';
 
 async function seedEmptyDatabase(db: Database): Promise<void> {
   if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) return;
-  await seedCases(db, createSampleCases());
+  const records = createSampleCases();
+  await seedCases(db, records);
+  await seedContent(db, simulateContent(records, new Date()));
   await db.insertInto('users').values({ email: MODERATOR_EMAIL, isModerator: true }).execute();
 }
 

@@ -4,10 +4,12 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { toast } from 'sonner-native';
 import { MODERATOR_EMAIL } from '../sample-accounts';
+import { simulateContent } from '../sample-community/simulate-content';
 import { createSampleCases, SAMPLE_NOTICE } from '../sample-data';
 import { MemoryBackend } from '../stand-ins/memory-backend';
 import { createMemoryServices } from '../stand-ins/memory-services';
 import { createMemoryStorage } from '../stand-ins/memory-storage';
+import { seedMemoryContent } from '../stand-ins/seed-memory-content';
 
 const CODE_TOAST_DURATION_MS = 30_000;
 
@@ -18,6 +20,7 @@ function showCode(code: string): void {
 }
 
 const backend = new MemoryBackend(randomUUID, createSampleCases(), SAMPLE_NOTICE);
+seedMemoryContent(backend, simulateContent([...backend.cases.values()], new Date()));
 backend.findOrCreateAccount(MODERATOR_EMAIL).user.isModerator = true;
 const services = { ...createMemoryServices(backend, showCode), storage: createMemoryStorage() };
 

@@ -7,6 +7,7 @@ import { buildCaseIndex, type CaseIndex } from '@visa-timeline/core/case-index/c
 import type { Stream } from '@visa-timeline/core/case/enums';
 import type { CaseRecord } from '@visa-timeline/core/case/types';
 import { getOwnerEmail } from '../sample-accounts';
+import { MemoryCommunity } from './memory-community';
 
 export interface MemoryAccount {
   user: User;
@@ -19,6 +20,7 @@ export interface MemoryAccount {
 export class MemoryBackend {
   readonly accounts = new Map<string, MemoryAccount>();
   readonly cases = new Map<string, CaseRecord>();
+  readonly community: MemoryCommunity = new MemoryCommunity(this);
   readonly publishedTimes = new Map<Stream, PublishedTimes>();
 
   constructor(

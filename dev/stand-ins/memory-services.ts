@@ -2,6 +2,8 @@ import type { BackendServices } from '@visa-timeline/mobile/src/services/service
 import { createMemoryAuthService } from './memory-auth-service';
 import type { MemoryBackend } from './memory-backend';
 import { createMemoryCaseService } from './memory-case-service';
+import { createMemoryCommentService } from './memory-comment-service';
+import { createMemoryModerationService } from './memory-moderation-service';
 import { MemorySession } from './memory-session';
 import { createMemoryStatisticsService } from './memory-statistics-service';
 
@@ -25,6 +27,8 @@ export function createMemoryServices(
         case: await caseService.getOwnCase(),
       }),
       ...caseService,
+      ...createMemoryCommentService(backend, session),
+      ...createMemoryModerationService(backend, session),
       ...createMemoryStatisticsService(backend),
     },
   };

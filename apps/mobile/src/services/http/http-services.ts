@@ -5,6 +5,8 @@ import { createHttpAccountService } from './http-account-service';
 import { createHttpAuthService } from './http-auth-service';
 import { createHttpCaseService } from './http-case-service';
 import { createHttpClient } from './http-client';
+import { createHttpCommentService } from './http-comment-service';
+import { createHttpModerationService } from './http-moderation-service';
 import { createHttpStatisticsService } from './http-statistics-service';
 import { SessionStore } from './session-store';
 
@@ -26,6 +28,8 @@ export function createHttpServices(
       getConfig: () => sendRequest('GET', '/v1/config'),
       ...createHttpAccountService(sendRequest),
       ...createHttpCaseService(sendRequest),
+      ...createHttpCommentService(sendRequest),
+      ...createHttpModerationService(sendRequest),
       ...createHttpStatisticsService(sendRequest),
     },
   };
