@@ -23,6 +23,11 @@ test('a visitor past the limit gets a 429 that says when to retry', async () => 
   });
 });
 
+test('the addresses of one IPv6 subscriber share a limit', async () => {
+  await listCases('2001:db8::1');
+  expect((await listCases('2001:db8::2')).status).toBe(429);
+});
+
 test('clients behind the trusted proxy have a limit each', async () => {
   await listCases(PROXY_ADDRESS, '203.0.113.1');
   expect((await listCases(PROXY_ADDRESS, '203.0.113.2')).status).toBe(200);

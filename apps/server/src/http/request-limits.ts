@@ -1,6 +1,7 @@
 import { createInvalidInputError } from '@visa-timeline/core/api/errors';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
+import { getNetworkAddress } from '../auth/network-address';
 import { RateLimitError } from './rate-limiter';
 
 export const MAX_BODY_DEPTH = 10;
@@ -28,7 +29,7 @@ export function limitBodyDepth(server: FastifyInstance): void {
 export function limitRequestRate(server: FastifyInstance, requestsPerMinute: number): void {
   const limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: 60 });
   server.addHook('onRequest', async ({ ip }) => {
-    await limiter.consume(ip).catch(({ msBeforeNext }: RateLimiterRes) => {
+    await limiter.consume(getNetworkAddress(ip)).catch(({ msBeforeNext }: RateLimiterRes) => {
       throw new RateLimitError(msBeforeNext);
     });
   });
