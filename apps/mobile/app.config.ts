@@ -82,6 +82,7 @@ const config: ExpoConfig = {
     lang: 'en-AU',
     favicon: './assets/favicon.png',
   },
+  extra: { googleIosClientId: GOOGLE_IOS_CLIENT_ID },
   plugins: [
     ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
     // Its backup rules also keep the token out of transfers between devices, unlike allowBackup.
