@@ -1,13 +1,9 @@
 import { STREAMS } from '@visa-timeline/core/case/enums';
 import { addDays } from '@visa-timeline/core/dates/calendar-date';
-import {
-  getDecidedCases,
-  getWaitingCases,
-  listStageCounts,
-} from '@visa-timeline/core/statistics/count-filters';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { simulateCommunity } from '../../dev/sample-community/simulate-community';
+import { collectCaseCounts } from '../support/case-counts';
 import { BACKENDS } from './backends';
 
 const TODAY = '2027-01-07';
@@ -24,17 +20,6 @@ function simulateWithImports() {
         }
       : record,
   );
-}
-
-/** Collects every count in a response, and those that the screens derive from it. */
-function collectCounts(value) {
-  if (typeof value !== 'object' || value === null) return [];
-  return [
-    ...('count' in value ? [value] : []),
-    ...('stageCounts' in value ? listStageCounts(value) : []),
-    ...('decidedCount' in value ? [getDecidedCases(value), getWaitingCases(value)] : []),
-    ...Object.values(value).flatMap(collectCounts),
-  ];
 }
 
 async function countListedCases(data, filter, cursor) {
@@ -58,7 +43,7 @@ describe.each(BACKENDS)('counts $name', ({ startBackend }) => {
         { stream: query.stream, occupation: query.occupation ?? 'all' },
         { period, today: TODAY },
       );
-      const counts = collectCounts([
+      const counts = collectCaseCounts([
         overview,
         await data.getPlaceInLine({ ...query, today: TODAY }),
       ]);

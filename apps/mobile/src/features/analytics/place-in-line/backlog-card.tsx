@@ -1,9 +1,4 @@
-import type {
-  Backlog,
-  BacklogBar,
-  BacklogMonthBar,
-  CaseCount,
-} from '@visa-timeline/core/api/statistics';
+import type { Backlog, BacklogBar, BacklogMonthBar } from '@visa-timeline/core/api/statistics';
 import { OPEN_STAGES, type OpenStage } from '@visa-timeline/core/case/enums';
 import { STAGE_LABELS } from '@visa-timeline/core/case/labels';
 import type { CalendarDate } from '@visa-timeline/core/dates/calendar-date';
@@ -14,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../ui/card';
 import { ChartWithList, TrackChart } from '../../../ui/charts/chart';
 import { useStageColors } from '../../../ui/charts/stage-colors';
-import { Column, Divider, Row, SplitRow } from '../../../ui/layout';
+import { Column, Row, SplitRow } from '../../../ui/layout';
 import { Sheet } from '../../../ui/sheet';
 import { Caption, Heading, Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
@@ -24,7 +19,6 @@ import { BacklogMonthsChart, describeMonthBar, listStageValues } from './backlog
 
 interface BacklogCardProps {
   backlog: Backlog;
-  ahead: CaseCount | undefined;
   visaLodgedAt: CalendarDate | undefined;
 }
 
@@ -90,7 +84,6 @@ function TotalBar({ bar, onPress }: { bar: BacklogBar; onPress: () => void }): R
 
 export function BacklogCard({
   backlog: { all, months },
-  ahead,
   visaLodgedAt,
 }: BacklogCardProps): ReactNode {
   const [selectedBar, setSelectedBar] = useState<BacklogBar | null>(null);
@@ -126,13 +119,6 @@ export function BacklogCard({
         <Caption>{formatNumber(all.count)} waiting in this stream</Caption>
       </SplitRow>
       <TotalBar bar={all} onPress={() => setSelectedBar(all)} />
-      {ahead && (
-        <Column>
-          <Divider />
-          <CountRow label="Lodged before you, still waiting" cases={ahead} />
-          <Divider />
-        </Column>
-      )}
       {months.length > 0 && (
         <Column>
           <Caption>By month lodged. Tap one to see its statuses.</Caption>

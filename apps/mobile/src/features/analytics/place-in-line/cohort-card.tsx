@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { Badge } from '../../../ui/badge';
 import { TextButton } from '../../../ui/button';
 import { Card } from '../../../ui/card';
-import { Column, Row } from '../../../ui/layout';
+import { Column, Divider, Row } from '../../../ui/layout';
 import { Sheet } from '../../../ui/sheet';
 import { Caption, Heading, Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
@@ -58,13 +58,13 @@ function CohortSheet({
   );
 }
 
-export function CohortCard({
-  stream,
-  position,
-}: {
+interface CohortCardProps {
   stream: Stream;
   position: Position;
-}): ReactNode {
+  isWaiting: boolean;
+}
+
+export function CohortCard({ stream, position, isWaiting }: CohortCardProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { cohort, casesLikeYours, daysWaited } = position;
   const cohortCounts = `${formatNumber(cohort.granted.count)} granted so far; ${formatNumber(cohort.waiting.count)} still waiting.`;
@@ -94,6 +94,12 @@ export function CohortCard({
             : `Lodged within 90 days of you: ${cohortCounts}`}
         </Caption>
         <TextButton label="See these cases" onPress={() => setIsSheetOpen(true)} />
+        {isWaiting && (
+          <>
+            <Divider />
+            <CountRow label="Lodged before you, still waiting" cases={position.ahead} />
+          </>
+        )}
       </Column>
       {isSheetOpen && <CohortSheet position={position} onClose={() => setIsSheetOpen(false)} />}
     </Card>

@@ -21,6 +21,7 @@ export function PlaceInLineTab({ myCase }: { myCase: MyCase | null }): ReactNode
   const query: PlaceInLineQuery = lodgedCase
     ? buildOwnCaseQuery(lodgedCase)
     : { stream: myCase?.stream, occupation: myCase?.occupationCode ?? undefined, ...scenario };
+  const isWaiting = !lodgedCase?.closedAt;
   const stream = query.stream ?? 'DE';
   const remote = usePlaceInLine({ ...query, stream, activeOnly });
 
@@ -34,20 +35,16 @@ export function PlaceInLineTab({ myCase }: { myCase: MyCase | null }): ReactNode
             {position && lodgedCase?.closedAt && (
               <ClosedCaseCard myCase={lodgedCase} position={position} />
             )}
-            {position && !lodgedCase?.closedAt && <ForecastCard forecast={forecast} />}
-            {!lodgedCase?.closedAt && (
+            {position && isWaiting && <ForecastCard forecast={forecast} />}
+            {isWaiting && (
               <PublishedTimesCard
                 stream={stream}
                 times={publishedTimes}
                 isHeadline={position !== null && !forecast}
               />
             )}
-            {position && <CohortCard stream={stream} position={position} />}
-            <BacklogCard
-              backlog={backlog}
-              ahead={lodgedCase?.closedAt ? undefined : position?.ahead}
-              visaLodgedAt={query.visaLodgedAt}
-            />
+            {position && <CohortCard stream={stream} position={position} isWaiting={isWaiting} />}
+            <BacklogCard backlog={backlog} visaLodgedAt={query.visaLodgedAt} />
           </>
         )}
       </RemoteContent>
