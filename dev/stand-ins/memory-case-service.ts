@@ -11,6 +11,7 @@ import { parseInput } from '@visa-timeline/core/api/validation';
 import { selectCasePage } from '@visa-timeline/core/case-index/select-case-page';
 import { applyEditBatch } from '@visa-timeline/core/case/apply-edit-batch';
 import { createUserCaseRecord } from '@visa-timeline/core/case/case-record';
+import { restoreEditError } from '@visa-timeline/core/case/edit-errors';
 import { drawLabelNumber } from '@visa-timeline/core/case/label-numbers';
 import { toLatestLocalDate, toLocalDate } from '@visa-timeline/core/dates/calendar-date';
 import type { CaseService } from '@visa-timeline/mobile/src/services/case-service';
@@ -57,7 +58,9 @@ export function createMemoryCaseService(
       const batch = applyEditBatch(current, edits, {
         caseId,
         deletedIds,
-        knownOutcomes: outcomes,
+        knownOutcomes: outcomes.map(({ error, ...outcome }) =>
+          error ? { ...outcome, error: restoreEditError(error.code) } : outcome,
+        ),
         today: toLatestLocalDate(now),
         now: now.toISOString(),
       });

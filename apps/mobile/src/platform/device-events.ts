@@ -6,7 +6,8 @@ export function subscribeToConnectivity(listener: (isOnline: boolean) => void): 
   function handleState({ isConnected }: NetworkState): void {
     listener(isConnected !== false);
   }
-  void getNetworkStateAsync().then(handleState);
+  // An unknown state counts as online; requests then report their own failures.
+  getNetworkStateAsync().then(handleState, () => undefined);
   const subscription = addNetworkStateListener(handleState);
   return () => subscription.remove();
 }

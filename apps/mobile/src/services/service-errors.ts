@@ -8,12 +8,15 @@ export class NetworkError extends Error {
   }
 }
 
+const STORAGE_MESSAGES = {
+  read: "This device's storage can't be read. Try again, or restart the app.",
+  write:
+    "This device's storage isn't working, so nothing was saved on it. Free some space and try again.",
+};
+
 export class StorageError extends Error {
-  constructor(options?: ErrorOptions) {
-    super(
-      "This device's storage isn't working, so nothing was saved. Free some space and try again.",
-      options,
-    );
+  constructor(options?: ErrorOptions, operation: keyof typeof STORAGE_MESSAGES = 'write') {
+    super(STORAGE_MESSAGES[operation], options);
     this.name = 'StorageError';
   }
 }

@@ -1,6 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
+import { useOfflineToast } from './connectivity';
+import { rollCacheOver } from './date-rollover';
 import { isDisclaimerAcceptedAtom } from './disclaimer';
 import { useServices } from './services-context';
 import { userAtom } from './session';
@@ -12,7 +14,9 @@ export function useAppStartup(): boolean {
   const queryClient = useQueryClient();
   const user = useAtomValue(userAtom);
   const isDisclaimerAccepted = useAtomValue(isDisclaimerAcceptedAtom);
+  const isCacheRestored = !useIsRestoring();
   const today = useToday();
+  useOfflineToast();
 
   const isAcceptanceUnrecorded = isDisclaimerAccepted && user?.acceptedDisclaimerAt === null;
   useEffect(() => {
@@ -22,11 +26,8 @@ export function useAppStartup(): boolean {
   }, [auth, isAcceptanceUnrecorded]);
 
   useEffect(() => {
-    const midnight = new Date(`${today}T00:00:00`).getTime();
-    void queryClient.invalidateQueries({
-      predicate: ({ state }) => state.data !== undefined && state.dataUpdatedAt < midnight,
-    });
-  }, [queryClient, today]);
+    if (isCacheRestored) rollCacheOver(queryClient, today);
+  }, [queryClient, today, isCacheRestored]);
 
-  return user !== undefined && isDisclaimerAccepted !== undefined;
+  return isCacheRestored && user !== undefined && isDisclaimerAccepted !== undefined;
 }

@@ -6,8 +6,10 @@ import { subscribeToConnectivity, subscribeToForeground } from '../platform/devi
 import type { Services } from '../services/services';
 import { startAccountLifecycle } from './account-lifecycle';
 import { isDisclaimerAcceptedAtom, readDisclaimerAcceptance } from './disclaimer';
-import { createPersistOptions, createQueryClient } from './query-client';
+import { createQueryClient, removeOtherAccountQueries } from './query-client';
+import { createPersistOptions } from './query-persistence';
 import { ServicesContext } from './services-context';
+import { userAtom } from './session';
 
 interface AppStateProviderProps {
   services: Services;
@@ -25,13 +27,23 @@ export function AppStateProvider({ services, children }: AppStateProviderProps):
     void readDisclaimerAcceptance(services.storage).then((isAccepted) =>
       store.set(isDisclaimerAcceptedAtom, isAccepted),
     );
-    return startAccountLifecycle(services, store, queryClient);
-  }, [services, store, queryClient]);
+    return startAccountLifecycle(services, store, queryClient, persistOptions.persister);
+  }, [services, store, queryClient, persistOptions]);
+
+  // The stored cache can finish loading after the session, and can predate a sign-out.
+  function handleCacheRestored(): void {
+    const user = store.get(userAtom);
+    if (user !== undefined) removeOtherAccountQueries(queryClient, user?.id ?? null);
+  }
 
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
-        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <PersistQueryClientProvider
+          client={queryClient}
+          persistOptions={persistOptions}
+          onSuccess={handleCacheRestored}
+        >
           {children}
         </PersistQueryClientProvider>
       </StoreProvider>

@@ -1,4 +1,5 @@
 import {
+  hashKey,
   type InfiniteData,
   useInfiniteQuery,
   useQuery,
@@ -8,8 +9,10 @@ import type { CaseFilter, CaseListPage } from '@visa-timeline/core/api/case-list
 import type { CaseSummary, CaseView } from '@visa-timeline/core/api/cases';
 import { hasErrorStatus } from '@visa-timeline/core/api/errors';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { useCallback, useEffect } from 'react';
 import type { RemoteData } from '../ui/remote-content';
-import { useAccountKey } from './query-client';
+import { isLongList, truncateLongList } from './long-lists';
+import { STALE_TIME_MS, updateCachedData, useAccountKey } from './query-client';
 import { useRemoteData } from './remote-data';
 import { useServices } from './services-context';
 import { useToday } from './today';
@@ -49,16 +52,36 @@ function removeFromPages(
 export function useCaseList(filter: CaseFilter): CaseListState {
   const { data } = useServices();
   const today = useToday();
+  const queryClient = useQueryClient();
+  // `today` is left out of the key, so that yesterday's response still shows offline.
+  const queryKey = useAccountKey('cases', filter);
   const query = useInfiniteQuery({
-    // `today` is left out of the key, so that yesterday's response still shows offline.
-    queryKey: useAccountKey('cases', filter),
+    queryKey,
     queryFn: ({ pageParam }) => data.listCases({ ...filter, today, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next,
     select: flattenPages,
+    // Truncating a long list for a background refetch would lose the reader's scroll position.
+    staleTime: ({ state }) => (isLongList(state.data) ? 'static' : STALE_TIME_MS),
   });
+
+  const listHash = hashKey(queryKey);
+  const truncateList = useCallback(() => {
+    updateCachedData(
+      queryClient,
+      { predicate: ({ queryHash }) => queryHash === listHash },
+      truncateLongList,
+    );
+  }, [queryClient, listHash]);
+  // Runs when the reader leaves the list, and when the date changes.
+  useEffect(() => truncateList, [truncateList, today]);
+
   return {
     ...useRemoteData(query),
+    refresh: () => {
+      truncateList();
+      return query.refetch();
+    },
     hasNextPage: query.hasNextPage,
     isNextPageFailed: query.isFetchNextPageError && !query.isFetching,
     loadNextPage: () => {
@@ -73,23 +96,15 @@ export function useCaseView(caseId: string): RemoteData<CaseView | null> {
   const queryClient = useQueryClient();
   const listKey = useAccountKey('cases');
 
-  function removeFromLists(): void {
-    for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: listKey })) {
-      queryClient.setQueryData<InfiniteData<CaseListPage>>(
-        queryKey,
-        (list) => list && removeFromPages(list, caseId),
-        { updatedAt: state.dataUpdatedAt },
-      );
-    }
-  }
-
   async function fetchCase(): Promise<CaseView | null> {
     try {
       return await data.getCase(caseId);
     } catch (error) {
       // A 400 is a link with a malformed id.
       if (!hasErrorStatus(error, 403) && !hasErrorStatus(error, 400)) throw error;
-      removeFromLists();
+      updateCachedData<InfiniteData<CaseListPage>>(queryClient, { queryKey: listKey }, (list) =>
+        removeFromPages(list, caseId),
+      );
       return null;
     }
   }

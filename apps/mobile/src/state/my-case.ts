@@ -13,6 +13,8 @@ export interface MyCase extends EditableCase, CaseProgress {
 /** Both are null for a visitor. The record is also null while storage is being read. */
 export const caseSyncAtom = atom<CaseSync | null>(null);
 export const deviceRecordAtom = atom<DeviceRecord | null>(null);
+/** Why the latest sync failed. Null after a success. */
+export const syncErrorAtom = atom<Error | null>(null);
 
 const myCaseAtom = atom((get): MyCase | null | undefined => {
   if (!get(caseSyncAtom)) return null;
@@ -36,6 +38,10 @@ export function useDeviceRecord(): DeviceRecord | null {
   return useAtomValue(deviceRecordAtom);
 }
 
+export function useSyncError(): Error | null {
+  return useAtomValue(syncErrorAtom);
+}
+
 export function useCaseSync(): CaseSync {
   const caseSync = useAtomValue(caseSyncAtom);
   if (!caseSync) throw new Error('useCaseSync requires a signed-in user');
@@ -45,5 +51,6 @@ export function useCaseSync(): CaseSync {
 /** Returns true while a signed-in user's record is being read from the device. */
 export function useIsRecordLoading(): boolean {
   const record = useDeviceRecord();
-  return useAtomValue(caseSyncAtom) !== null && record === null;
+  const syncError = useSyncError();
+  return useAtomValue(caseSyncAtom) !== null && record === null && syncError === null;
 }

@@ -1,13 +1,13 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
-import type { KeyValueStorage } from '../platform/key-value-storage';
+import {
+  type QueryFilters,
+  QueryClient,
+  type QueryKey,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useUser } from './session';
 
 export const STALE_TIME_MS = 15 * 60_000;
-const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60_000;
-// Change this with the shape of any cached response; the stored cache is then discarded.
-const CACHE_VERSION = '1';
+export const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60_000;
 const VISITOR_SCOPE = 'visitor';
 
 export function createQueryClient(): QueryClient {
@@ -26,24 +26,15 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function createPersistOptions(
-  storage: KeyValueStorage,
-): PersistQueryClientProviderProps['persistOptions'] {
-  const persister = createAsyncStoragePersister({
-    key: 'query-cache',
-    storage: {
-      getItem: storage.get,
-      setItem: (key, value) => storage.update(key, () => value),
-      removeItem: (key) => storage.update(key, () => null),
-    },
-  });
-  return {
-    persister,
-    buster: CACHE_VERSION,
-    maxAge: CACHE_LIFETIME_MS,
-    // The default drops a query whose last refetch failed, which is every query when offline.
-    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
-  };
+/** Changes cached responses without making them look newly fetched. */
+export function updateCachedData<T>(
+  queryClient: QueryClient,
+  filters: QueryFilters,
+  transform: (data: T) => T,
+): void {
+  for (const query of queryClient.getQueryCache().findAll(filters)) {
+    if (query.state.data !== undefined) query.setState({ data: transform(query.state.data as T) });
+  }
 }
 
 /** Prefixes a query key with the account, so that no account reads another's responses. */

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { getErrorMessage } from '../services/service-errors';
 import type { CacheReason, RemoteData } from '../ui/remote-content';
 import { useIsOnline } from './connectivity';
+import { useHasLasted } from './use-has-lasted';
 
 const SLOW_READ_TIMEOUT_MS = 10_000;
 
@@ -15,23 +16,11 @@ interface QueryState<T> {
   refetch: () => Promise<unknown>;
 }
 
-function useIsSlow(isFetching: boolean): boolean {
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    if (!isFetching) return;
-    const timer = setTimeout(() => setIsSlow(true), SLOW_READ_TIMEOUT_MS);
-    return () => {
-      clearTimeout(timer);
-      setIsSlow(false);
-    };
-  }, [isFetching]);
-  return isSlow;
-}
-
 /** Maps a query to what a screen shows: a skeleton, fresh data, cached data or an error. */
 export function useRemoteData<T>(query: QueryState<T>): RemoteData<T> {
   const isOnline = useIsOnline();
-  const isSlow = useIsSlow(query.isFetching);
+  const isSlow = useHasLasted(query.isFetching, SLOW_READ_TIMEOUT_MS);
+  const [shownFetchedAt, setShownFetchedAt] = useState(0);
   const hasFailed = query.error !== null && !query.isFetching;
 
   function getCacheReason(): CacheReason | null {
@@ -42,8 +31,12 @@ export function useRemoteData<T>(query: QueryState<T>): RemoteData<T> {
 
   const cacheReason = getCacheReason();
   const isReplacingStaleData = query.isFetching && query.isStale && !query.isFetchedAfterMount;
+  // Data that is already on screen stays there during a refetch.
+  const wasShown = shownFetchedAt === query.dataUpdatedAt;
+  const isShown = wasShown || !isReplacingStaleData || cacheReason !== null;
+  if (isShown && !wasShown) setShownFetchedAt(query.dataUpdatedAt);
   return {
-    data: isReplacingStaleData && !cacheReason ? undefined : query.data,
+    data: isShown ? query.data : undefined,
     fetchedAt: query.dataUpdatedAt,
     cacheReason,
     errorMessage: hasFailed ? getErrorMessage(query.error) : null,

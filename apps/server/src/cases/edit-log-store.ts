@@ -18,8 +18,9 @@ export async function getCaseIdStatus(
     )
     .limit(1)
     .executeTakeFirst();
-  if (!claim) return 'unused';
-  return claim.ownerId === userId ? 'own' : 'foreign';
+  if (claim) return claim.ownerId === userId ? 'own' : 'foreign';
+  // A case that was inserted without an edit leaves only its deleted id.
+  return (await getDeletedIds(db, userId)).has(caseId) ? 'own' : 'unused';
 }
 
 export async function listOutcomes(

@@ -64,3 +64,12 @@ test("a device's own write does not mask another device's earlier write", () => 
   );
   expect(error.code).toBe('visibility_conflict');
 });
+
+test("a refused edit that restates Private blocks another device's older widening", () => {
+  const { error } = applyEdits(
+    { details: { visibility: 'private' } },
+    { ...putNote('a'.repeat(281)), deviceId: 'B', details: { visibility: 'private' } },
+    { baseRevision: 2, details: { visibility: 'anonymous' } },
+  );
+  expect(error.code).toBe('visibility_conflict');
+});

@@ -47,17 +47,17 @@ function findConflictError(
   return isWidening && hasConcurrentWrite ? VISIBILITY_CONFLICT_ERROR : null;
 }
 
-/** A refused edit still narrows visibility: privacy must not depend on the rest of it being valid. */
-function refuseEdit(
-  current: EditableCase,
+/**
+ * Returns the part of `edit` that applies even if the rest is refused: a visibility that is no
+ * wider than the current one. An equal one counts, because it blocks an older widening.
+ */
+export function extractPrivacyEdit(
+  currentVisibility: Visibility,
   { id, deviceId, baseRevision, details }: CaseEdit,
-  error: ErrorDetail,
-  now: Timestamp,
-): EditResult {
-  const visibility = details?.visibility ?? current.visibility;
-  if (!isNarrowerVisibility(visibility, current.visibility)) return { case: current, error };
-  const narrowingEdit = { id, deviceId, baseRevision, details: { visibility } };
-  return { case: mergeEdit(current, narrowingEdit, now), error };
+): CaseEdit | null {
+  const visibility = details?.visibility;
+  if (!visibility || isNarrowerVisibility(currentVisibility, visibility)) return null;
+  return { id, deviceId, baseRevision, details: { visibility } };
 }
 
 function updateCase(current: EditableCase, edit: CaseEdit, context: EditContext): EditResult {
@@ -65,7 +65,9 @@ function updateCase(current: EditableCase, edit: CaseEdit, context: EditContext)
   const error =
     findConflictError(current, edit, context.deletedIds) ??
     findEditError(merged, edit, context.today);
-  return error ? refuseEdit(current, edit, error, context.now) : { case: merged, error: null };
+  if (!error) return { case: merged, error: null };
+  const privacyEdit = extractPrivacyEdit(current.visibility, edit);
+  return { case: privacyEdit ? mergeEdit(current, privacyEdit, context.now) : current, error };
 }
 
 function createCase(edit: CaseEdit, context: EditContext): EditResult {

@@ -23,6 +23,7 @@ const FIXED_ERRORS = [
   CASE_DELETED_ERROR,
   MILESTONE_DELETED_ERROR,
   VISIBILITY_CONFLICT_ERROR,
+  { code: 'future_date', field: 'date', message: 'A date in this change is in the future.' },
 ];
 
 /** Only the `code` of a refusal is stored, because its message can quote the edit's dates. */

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../../state/connectivity';
-import { type MyCase, useMyCase } from '../../state/my-case';
+import { getErrorMessage } from '../../services/service-errors';
+import { type MyCase, useCaseSync, useMyCase, useSyncError } from '../../state/my-case';
 import { useUser } from '../../state/session';
-import { Banner } from '../../ui/banner';
+import { useAction } from '../../state/use-action';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
@@ -17,10 +17,24 @@ interface CaseGateProps {
   children: (myCase: MyCase | null) => ReactNode;
 }
 
+function FirstSyncStatus(): ReactNode {
+  const caseSync = useCaseSync();
+  const syncError = useSyncError();
+  const retry = useAction(() => caseSync.sync());
+  if (!syncError || retry.isPending) return <Skeleton />;
+  return (
+    <EmptyState
+      icon={CloudOff}
+      title="Couldn't load your timeline"
+      message={getErrorMessage(syncError)}
+      action={{ label: 'Retry', onPress: retry.mutate }}
+    />
+  );
+}
+
 export function CaseGate({ children, ...screenProps }: CaseGateProps): ReactNode {
   const user = useUser();
   const myCase = useMyCase();
-  const isOnline = useIsOnline();
   if (!user) {
     return (
       <Screen {...screenProps}>
@@ -36,10 +50,7 @@ export function CaseGate({ children, ...screenProps }: CaseGateProps): ReactNode
   if (myCase !== undefined) return children(myCase);
   return (
     <Screen {...screenProps}>
-      {!isOnline && (
-        <Banner icon={CloudOff} message="You're offline. Your timeline loads when you reconnect." />
-      )}
-      <Skeleton />
+      <FirstSyncStatus />
     </Screen>
   );
 }

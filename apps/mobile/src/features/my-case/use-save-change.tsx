@@ -1,10 +1,15 @@
 import type { CaseChange } from '@visa-timeline/core/api/edits';
+import { delay } from 'es-toolkit/promise/delay';
+import { useStore } from 'jotai';
 import { toast } from 'sonner-native';
 import { useIsOnline } from '../../state/connectivity';
-import { useCaseSync } from '../../state/my-case';
+import { deviceRecordAtom, useCaseSync } from '../../state/my-case';
+import { SYNC_GRACE_PERIOD_MS } from '../../state/sync-delay';
+import { describeExposure } from '../../state/sync/describe-exposure';
+import type { DeviceRecord } from '../../state/sync/device-record';
 import { Button } from '../../ui/button';
 
-const UNDO_TOAST_DURATION_MS = 10_000;
+const LONG_TOAST_DURATION_MS = 10_000;
 
 interface SaveOptions {
   /** The id of the refused edit that the change corrects. */
@@ -18,19 +23,39 @@ type SaveChange = (
   options?: SaveOptions,
 ) => Promise<void>;
 
-/** Returns a function that stores a change on the device and confirms it with a toast. */
+function showSaveToast(
+  record: DeviceRecord,
+  editId: string,
+  successMessage: string,
+  onUndo: SaveOptions['onUndo'],
+): void {
+  toast.dismiss();
+  const refusal = record.refused.find(({ edit }) => edit.id === editId);
+  if (refusal) {
+    toast.error('Not saved', { description: `${refusal.error.message} Review it on My Timeline.` });
+    return;
+  }
+  const isPending = record.pending.some(({ edit }) => edit.id === editId);
+  const exposure = describeExposure(record);
+  toast.success(successMessage, {
+    ...(isPending && { description: exposure ?? "It's on this device, and syncs when it can." }),
+    ...(onUndo && { action: <Button variant="secondary" label="Undo" onPress={onUndo} /> }),
+    ...((onUndo || exposure) && { duration: LONG_TOAST_DURATION_MS }),
+  });
+}
+
+/** Returns a function that stores a change on the device. A toast then says what became of it. */
 export function useSaveChange(): SaveChange {
   const caseSync = useCaseSync();
+  const store = useStore();
   const isOnline = useIsOnline();
   return async (change, successMessage, { replacedEditId, onUndo } = {}) => {
-    await caseSync.saveChange(change, replacedEditId);
-    toast.dismiss();
-    toast.success(successMessage, {
-      description: isOnline ? undefined : "You're offline. It will sync when you reconnect.",
-      ...(onUndo && {
-        action: <Button variant="secondary" label="Undo" onPress={onUndo} />,
-        duration: UNDO_TOAST_DURATION_MS,
-      }),
+    const editId = await caseSync.saveChange(change, replacedEditId);
+    const gracePeriod = delay(isOnline ? SYNC_GRACE_PERIOD_MS : 0);
+    void Promise.race([caseSync.waitForSync(), gracePeriod]).then(() => {
+      const record = store.get(deviceRecordAtom);
+      if (record) showSaveToast(record, editId, successMessage, onUndo);
+      else toast.info('Sign in again to sync this change.');
     });
   };
 }

@@ -1,9 +1,9 @@
 import type { OwnCase } from '@visa-timeline/core/api/cases';
-import type { CaseEdit, EditsResponse } from '@visa-timeline/core/api/edits';
-import type { ErrorDetail } from '@visa-timeline/core/api/errors';
-import { applyEdit } from '@visa-timeline/core/case/apply-edit';
+import type { CaseChange, CaseEdit } from '@visa-timeline/core/api/edits';
+import { ApiError, type ErrorDetail } from '@visa-timeline/core/api/errors';
+import { applyEdit, type EditResult } from '@visa-timeline/core/case/apply-edit';
 import type { EditableCase } from '@visa-timeline/core/case/types';
-import type { Timestamp } from '@visa-timeline/core/dates/calendar-date';
+import { type Timestamp, toLocalDate } from '@visa-timeline/core/dates/calendar-date';
 
 export const RECORD_VERSION = 1;
 
@@ -15,6 +15,8 @@ export interface QueuedEdit {
   edit: CaseEdit;
   /** For display only. */
   savedAt: Timestamp;
+  /** Marks the visibility of a rejected edit, which is sent again only once. */
+  isPrivacyRetry?: boolean;
 }
 
 export interface RefusedEdit extends QueuedEdit {
@@ -30,6 +32,8 @@ export interface DeviceRecord {
   confirmed: OwnCase | null;
   pending: QueuedEdit[];
   refused: RefusedEdit[];
+  /** True from when this record replaces an unreadable one until the user dismisses the notice. */
+  hasRecoveryNotice?: boolean;
 }
 
 export function createDeviceRecord(deviceId: string): DeviceRecord {
@@ -43,29 +47,38 @@ export function createDeviceRecord(deviceId: string): DeviceRecord {
   };
 }
 
+export function applyQueuedEdit(
+  current: EditableCase | null,
+  { caseId, edit, savedAt }: QueuedEdit,
+  today = MAX_DATE,
+): EditResult {
+  return applyEdit(current, edit, { caseId, deletedIds: new Set(), today, now: savedAt });
+}
+
 /** Returns the confirmed case with the pending edits applied. */
 export function projectCase({ confirmed, pending }: DeviceRecord): EditableCase | null {
   return pending.reduce<EditableCase | null>(
-    (current, { caseId, edit, savedAt }) =>
-      applyEdit(current, edit, { caseId, deletedIds: new Set(), today: MAX_DATE, now: savedAt })
-        .case,
+    (current, queued) => applyQueuedEdit(current, queued).case,
     confirmed,
   );
 }
 
-export function mergeResponse(record: DeviceRecord, response: EditsResponse): DeviceRecord {
-  const outcomeById = new Map(response.outcomes.map((outcome) => [outcome.id, outcome]));
-  const newlyRefused = record.pending.flatMap((queued) => {
-    const error = outcomeById.get(queued.edit.id)?.error;
-    return error ? [{ ...queued, error }] : [];
-  });
-  return {
-    ...record,
-    syncCount: record.syncCount + 1,
-    confirmed: response.case,
-    pending: record.pending.filter(({ edit }) => !outcomeById.has(edit.id)),
-    refused: [...record.refused, ...newlyRefused],
+/** Throws a 400 `ApiError` if `change` breaks a rule. `newCaseId` is used if there is no case. */
+export function queueChange(
+  record: DeviceRecord,
+  change: CaseChange & { id: string },
+  newCaseId: string,
+  now: Date,
+): DeviceRecord {
+  const current = projectCase(record);
+  const queued = {
+    caseId: current?.id ?? newCaseId,
+    edit: { ...change, deviceId: record.deviceId, baseRevision: record.confirmed?.revision ?? 0 },
+    savedAt: now.toISOString(),
   };
+  const { error } = applyQueuedEdit(current, queued, toLocalDate(now));
+  if (error) throw new ApiError(400, error);
+  return { ...record, pending: [...record.pending, queued] };
 }
 
 export function removeRefusedEdit(record: DeviceRecord, editId: string | undefined): DeviceRecord {

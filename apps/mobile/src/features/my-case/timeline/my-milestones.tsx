@@ -5,6 +5,7 @@ import { describeEstimate } from '@visa-timeline/core/forecast/describe-forecast
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { type MyCase, useDeviceRecord } from '../../../state/my-case';
+import { useIsSyncDelayed } from '../../../state/sync-delay';
 import { Banner } from '../../../ui/banner';
 import { MilestoneList } from '../../../ui/case/milestone-list';
 import { TimelineRow } from '../../../ui/case/timeline-row';
@@ -22,13 +23,14 @@ export function MyMilestones({
   today,
 }: MyMilestonesProps): ReactNode {
   const pendingMilestones = useDeviceRecord()?.pending.flatMap(({ edit }) => edit.put ?? []);
+  const isSyncDelayed = useIsSyncDelayed();
   const hint = findTimelineHint(milestones);
   return (
     <>
       <MilestoneList
         milestones={milestones}
         today={today}
-        pendingIds={new Set(pendingMilestones?.map(({ id }) => id))}
+        pendingIds={isSyncDelayed ? new Set(pendingMilestones?.map(({ id }) => id)) : undefined}
         onPressMilestone={(id) => router.push({ pathname: '/milestone', params: { id } })}
         futureRow={
           forecast && (

@@ -1,8 +1,9 @@
 import { CASE_EXISTS_ERROR } from '@visa-timeline/core/case/edit-errors';
-import { formatCount } from '@visa-timeline/core/text/format-count';
+import { STAGE_LABELS } from '@visa-timeline/core/case/labels';
+import { sortMilestones } from '@visa-timeline/core/case/timeline';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useCaseSync } from '../../../state/my-case';
+import { useCaseSync, useMyCase } from '../../../state/my-case';
 import type { RefusedEdit } from '../../../state/sync/device-record';
 import { useAction } from '../../../state/use-action';
 import { Button } from '../../../ui/button';
@@ -17,11 +18,12 @@ export function RefusedEditCard({ edit, error }: RefusedEdit): ReactNode {
   const caseSync = useCaseSync();
   const discard = useAction(() => caseSync.discardRefusedEdit(edit.id));
   const borderColor = useColors().attention;
-  const typedFacts = listCaseFacts(edit.details ?? {}, edit.put ?? []);
-  const removalFacts = edit.remove?.length
-    ? [{ label: 'Delete', value: formatCount(edit.remove.length, 'milestone') }]
-    : [];
-  const editorPath = edit.details ? '/case' : '/milestone';
+  const myCase = useMyCase();
+  const typedFacts = listCaseFacts(edit.details ?? {}, sortMilestones(edit.put ?? []));
+  const removalFacts = (myCase?.milestones ?? [])
+    .filter(({ id }) => edit.remove?.includes(id))
+    .map(({ stage }) => ({ label: 'Delete', value: STAGE_LABELS[stage] }));
+  const editorPath = edit.details || !myCase ? '/case' : '/milestone';
   return (
     <Card gap="md" style={{ borderColor }}>
       <Column gap="xs">

@@ -1,39 +1,42 @@
-import { isNarrowerVisibility } from '@visa-timeline/core/case/apply-edit';
+import type { Visibility } from '@visa-timeline/core/case/enums';
+import { VISIBILITY_LABELS } from '@visa-timeline/core/case/labels';
 import { formatCount } from '@visa-timeline/core/text/format-count';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { type MyCase, useDeviceRecord } from '../../../state/my-case';
+import { useIsSyncDelayed } from '../../../state/sync-delay';
+import { describeExposure } from '../../../state/sync/describe-exposure';
 import { Banner } from '../../../ui/banner';
 import { Caption } from '../../../ui/text';
 
-export function UnsyncedVisibilityBanner({ myCase }: { myCase: MyCase }): ReactNode {
-  const confirmed = useDeviceRecord()?.confirmed;
-  if (!confirmed || !isNarrowerVisibility(myCase.visibility, confirmed.visibility)) return null;
-  const exposedPart = myCase.visibility === 'private' ? 'your case' : 'your nickname and notes';
-  return (
-    <Banner
-      tone="attention"
-      icon={Eye}
-      message={`Others can still see ${exposedPart} until this change syncs.`}
-    />
-  );
+export function UnsyncedVisibilityBanner(): ReactNode {
+  const record = useDeviceRecord();
+  const message = useIsSyncDelayed() && record && describeExposure(record);
+  return message && <Banner tone="attention" icon={Eye} message={message} />;
 }
 
-function describeAudience({ visibility, nickname, label }: MyCase): string {
-  if (visibility === 'private') return 'Private';
-  const name = visibility === 'public' ? nickname : label;
-  return name ? `Shared as ${name}` : 'Anonymous';
+function describeAudience(
+  { visibility, nickname, label }: MyCase,
+  confirmedVisibility: Visibility = 'private',
+): string {
+  if (visibility !== confirmedVisibility) return `${VISIBILITY_LABELS[visibility]} once synced`;
+  if (visibility === 'private') return VISIBILITY_LABELS.private;
+  return `Shared as ${visibility === 'public' ? nickname : label}`;
 }
 
 export function SyncStatus({ myCase }: { myCase: MyCase }): ReactNode {
-  const { pending = [], refused = [] } = useDeviceRecord() ?? {};
+  const { confirmed, pending = [], refused = [] } = useDeviceRecord() ?? {};
+  const pendingText = useIsSyncDelayed()
+    ? `${formatCount(pending.length, 'change')} waiting to sync`
+    : 'Syncing…';
   const counts = [
-    pending.length > 0 && `${formatCount(pending.length, 'change')} waiting to sync`,
+    pending.length > 0 && pendingText,
     refused.length > 0 && `${formatCount(refused.length, 'change')} not saved`,
   ].filter(Boolean);
   return (
     <Caption align="center">
-      {describeAudience(myCase)} · {counts.join(' · ') || 'All changes synced'}
+      {describeAudience(myCase, confirmed?.visibility)} ·{' '}
+      {counts.join(' · ') || 'All changes synced'}
     </Caption>
   );
 }
