@@ -11,6 +11,7 @@ import { MemoryCommunity } from './memory-community';
 
 export interface MemoryAccount {
   user: User;
+  sessions: Set<{ lastUsedAt: string }>;
   editedCaseIds: Set<string>;
   outcomes: EditOutcome[];
   deletedIds: Set<string>;
@@ -65,6 +66,7 @@ export class MemoryBackend {
         acceptedDisclaimerAt: null,
         createdAt,
       },
+      sessions: new Set(),
       editedCaseIds: new Set(),
       outcomes: [],
       deletedIds: new Set(),

@@ -1,4 +1,5 @@
 import type { BackendServices } from '@visa-timeline/mobile/src/services/services';
+import { createMemoryAccountService } from './memory-account-service';
 import { createMemoryAuthService } from './memory-auth-service';
 import type { MemoryBackend } from './memory-backend';
 import { createMemoryCaseService } from './memory-case-service';
@@ -13,7 +14,6 @@ export function createMemoryServices(
   deliverCode: (code: string) => void,
 ): BackendServices {
   const session = new MemorySession(backend);
-  const caseService = createMemoryCaseService(backend, session);
   return {
     auth: createMemoryAuthService(backend, session, deliverCode),
     data: {
@@ -21,12 +21,11 @@ export function createMemoryServices(
         contactEmail: 'contact@example.com',
         publicUrl: 'https://tracker.example',
         notice: backend.notice,
+        googleClientId: null,
+        hasAppleSignIn: false,
       }),
-      exportUserData: async () => ({
-        user: session.getAccount().user,
-        case: await caseService.getOwnCase(),
-      }),
-      ...caseService,
+      ...createMemoryAccountService(backend, session),
+      ...createMemoryCaseService(backend, session),
       ...createMemoryCommentService(backend, session),
       ...createMemoryModerationService(backend, session),
       ...createMemoryStatisticsService(backend),

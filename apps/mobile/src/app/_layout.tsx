@@ -8,7 +8,7 @@ import { UiProvider } from '../ui/ui-provider';
 
 export { CrashScreen as ErrorBoundary } from '../ui/error-screens';
 
-const UNGATED_ROUTES = ['verify', 'privacy', 'terms'];
+const UNGATED_ROUTES = ['verify', 'privacy', 'terms', 'delete-account'];
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -4,6 +4,8 @@ import { useCaseSync } from './my-case';
 import { useServices } from './services-context';
 import { useAction } from './use-action';
 
+export const EXPORT_FILE_NAME = 'visa-timeline-export.json';
+
 export function useDataExport(): UseMutationResult<void, Error, void> {
   const { data } = useServices();
   const caseSync = useCaseSync();
@@ -11,6 +13,6 @@ export function useDataExport(): UseMutationResult<void, Error, void> {
     // The export comes from the backend, so pending edits are sent first.
     await caseSync.sync();
     const content = JSON.stringify(await data.exportUserData(), null, 2);
-    await shareFile({ name: 'visa-timeline-export.json', mimeType: 'application/json', content });
+    await shareFile({ name: EXPORT_FILE_NAME, mimeType: 'application/json', content });
   });
 }

@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import type { Viewer } from '@visa-timeline/core/access/case-access';
+import { SESSION_LIFETIME_DAYS } from '@visa-timeline/core/api/auth';
 import type { Database } from '../db/connection';
 import { computeSha256 } from './hashing';
 
 const TOKEN_BYTE_COUNT = 32;
 const MS_PER_HOUR = 3_600_000;
-export const SESSION_LIFETIME_MS = 180 * 24 * MS_PER_HOUR;
+export const SESSION_LIFETIME_MS = SESSION_LIFETIME_DAYS * 24 * MS_PER_HOUR;
 
 /** Returns the session's token. Only its hash is stored. */
 export async function createSession(db: Database, userId: string, now: Date): Promise<string> {

@@ -19,10 +19,13 @@ export async function deleteUser(
     const { email, identities } = await transaction
       .deleteFrom('users')
       .where('id', '=', userId)
-      .returning(({ selectFrom }) => [
+      .returning((builder) => [
         'email',
         jsonArrayFrom(
-          selectFrom('identities').select('encryptedRefreshToken').where('userId', '=', userId),
+          builder
+            .selectFrom('identities')
+            .select('encryptedRefreshToken')
+            .where('userId', '=', userId),
         ).as('identities'),
       ])
       .executeTakeFirstOrThrow(() => createUnauthenticatedError());

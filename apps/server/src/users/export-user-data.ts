@@ -58,6 +58,12 @@ export async function exportUserData(
     user,
     case: await findOwnCase(db, user),
     ...(await exportUserContent(db, userId)),
+    moderatorActions: await db
+      .selectFrom('moderationLog')
+      .select(['action', 'createdAt'])
+      .where('moderatorId', '=', userId)
+      .orderBy('serial', 'desc')
+      .execute(),
     signIn: await exportSignInRecords(db, user),
     sync: await exportSyncRecords(db, userId),
   };

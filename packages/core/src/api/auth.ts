@@ -4,6 +4,7 @@ import { uuidSchema } from './validation';
 
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MINUTES = 10;
+export const SESSION_LIFETIME_DAYS = 180;
 
 export const PROVIDER_LABELS = { google: 'Google', apple: 'Apple' } as const;
 export type Provider = keyof typeof PROVIDER_LABELS;

@@ -21,6 +21,8 @@ export interface UserDataExport extends UserContent {
   exportedAt: Timestamp;
   user: User;
   case: OwnCase | null;
+  /** What the user did as a moderator, newest first. */
+  moderatorActions: { action: string; createdAt: Timestamp }[];
   signIn: SignInRecords;
   sync: SyncRecords;
 }

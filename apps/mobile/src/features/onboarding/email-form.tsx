@@ -1,35 +1,36 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
+import type { PendingSignIn } from '../../services/auth-service';
 import { useServices } from '../../state/services-context';
+import { useSubmission } from '../../state/use-submission';
 import { Button } from '../../ui/button';
+import { EmailField } from '../../ui/email-code-fields';
 import { Column } from '../../ui/layout';
-import { TextField } from '../../ui/text-field';
 import { getInlineError, UnreachableBanner } from './sign-in-errors';
 
-export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
+interface EmailFormProps {
+  returnPath: string | undefined;
+  onCodeSent: (pending: PendingSignIn) => void;
+}
+
+export function EmailForm({ returnPath, onCodeSent }: EmailFormProps): ReactNode {
   const { auth } = useServices();
   const [email, setEmail] = useState('');
-  const request = useMutation({
-    mutationFn: () => auth.requestEmailCode(email),
-    onSuccess: () => onCodeSent(email.trim()),
+  const { submit, isPending, error } = useSubmission(async () => {
+    await auth.requestEmailCode(email, returnPath);
+    onCodeSent({ email: email.trim(), returnPath });
   });
   return (
     <Column gap="md">
-      <TextField
+      <EmailField
         label="E-mail address"
-        hint="We'll send you a code. Nobody else sees your address."
-        error={getInlineError(request.error)}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="send"
+        hint="Other users never see your address."
+        error={getInlineError(error)}
         value={email}
         onChangeText={setEmail}
-        onSubmitEditing={() => request.mutate()}
+        onSubmitEditing={() => submit()}
       />
-      <UnreachableBanner error={request.error} onRetry={request.mutate} />
-      <Button label="Send code" isBusy={request.isPending} onPress={request.mutate} />
+      <UnreachableBanner error={error} onRetry={submit} />
+      <Button label="Send code" isBusy={isPending} onPress={submit} />
     </Column>
   );
 }

@@ -13,14 +13,14 @@ export function UnreachableBanner({
   onRetry,
 }: {
   error: Error | null;
-  onRetry: () => void;
+  onRetry?: () => void;
 }): ReactNode {
   if (!(error instanceof NetworkError)) return null;
   return (
     <Banner
       icon={CloudOff}
       message="Can't reach the server, so you aren't signed in. You can still browse."
-      action={{ label: 'Retry', onPress: onRetry }}
+      action={onRetry && { label: 'Retry', onPress: onRetry }}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { CODE_LENGTH } from '@visa-timeline/core/api/auth';
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@visa-timeline/core/api/auth';
 import Constants from 'expo-constants';
 import { router, useLocalSearchParams } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -12,7 +12,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { CodeForm } from './code-form';
 import { SignedInRedirect } from './signed-in-redirect';
-import { usePendingEmail } from './use-pending-email';
+import { usePendingSignIn } from './use-pending-sign-in';
 
 const FRAGMENT_PATTERN = new RegExp(`^code=(\\d{${CODE_LENGTH}})$`);
 
@@ -25,12 +25,14 @@ function CodeDisplay({ code }: { code: string }): ReactNode {
           {code}
         </Text>
         <Text color="muted" align="center">
-          Enter this code on the device where you asked for it. Don't give it to anyone else.
+          Enter this code on the device where you asked for it, within {CODE_LIFETIME_MINUTES}{' '}
+          minutes of asking. Don't give it to anyone else.
         </Text>
       </Card>
       {Platform.OS === 'web' && (
         <Button label="Open the app" onPress={() => void Linking.openURL(appLink)} />
       )}
+      <Button variant="plain" label="Sign in on this device" onPress={openSignIn} />
     </>
   );
 }
@@ -42,11 +44,11 @@ function openSignIn(): void {
 /** The e-mailed link signs in on the device that asked for it. Elsewhere it only shows the code. */
 export function VerifyLinkScreen(): ReactNode {
   const user = useUser();
-  const [pendingEmail] = usePendingEmail();
+  const [pending] = usePendingSignIn();
   const { '#': fragment = '' } = useLocalSearchParams<{ '#'?: string }>();
   const code = FRAGMENT_PATTERN.exec(fragment)?.[1];
-  if (pendingEmail === undefined) return null;
-  if (user && pendingEmail) return <SignedInRedirect />;
+  if (pending === undefined) return null;
+  if (user && pending) return <SignedInRedirect returnPath={pending.returnPath} />;
 
   return (
     <Screen title="Your sign-in code">
@@ -58,10 +60,10 @@ export function VerifyLinkScreen(): ReactNode {
           action={{ label: 'Sign in', onPress: openSignIn }}
         />
       )}
-      {code && pendingEmail && (
-        <CodeForm key={code} email={pendingEmail} linkCode={code} onChangeEmail={openSignIn} />
+      {code && pending && (
+        <CodeForm key={code} pending={pending} linkCode={code} onChangeEmail={openSignIn} />
       )}
-      {code && !pendingEmail && <CodeDisplay code={code} />}
+      {code && !pending && <CodeDisplay code={code} />}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Caption, Heading, Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { LegalLinks } from './legal-links';
 
 const BENEFITS = [
   { icon: Route, text: 'Log each milestone and see the days add up.' },
@@ -45,6 +46,7 @@ export function WelcomeScreen({ onAccept }: { onAccept: () => void }): ReactNode
         <Text color="muted">{INDEPENDENCE_DISCLAIMER}</Text>
         <Text color="muted">{ADVICE_DISCLAIMER}</Text>
       </Card>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -1,55 +1,30 @@
 import type { User } from '@visa-timeline/core/api/users';
 import { VISIBILITY_LABELS } from '@visa-timeline/core/case/labels';
-import { formatCount } from '@visa-timeline/core/text/format-count';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
-import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useDataExport } from '../../state/data-export';
-import { useCaseSync, useDeviceRecord, useMyCase } from '../../state/my-case';
-import { useServices } from '../../state/services-context';
-import { useAction } from '../../state/use-action';
-import { useConfirm } from '../../ui/confirm';
+import { useMyCase } from '../../state/my-case';
 import { ListRow, ListSection } from '../../ui/list-row';
-
-function SignOutRow({ user }: { user: User }): ReactNode {
-  const { auth } = useServices();
-  const caseSync = useCaseSync();
-  const { pending = [], refused = [] } = useDeviceRecord() ?? {};
-  const askConfirmation = useConfirm();
-  const signOut = useAction(async () => {
-    await auth.signOut();
-    await caseSync.clearRecord();
-  });
-
-  function handlePress(): void {
-    const unsentCount = pending.length + refused.length;
-    if (unsentCount === 0) return signOut.mutate();
-    askConfirmation({
-      title: 'Sign out and lose changes?',
-      message: `Signing out clears this device, including ${formatCount(unsentCount, 'change')} that your account doesn't have yet.`,
-      confirmLabel: 'Sign out anyway',
-      onConfirm: signOut.mutate,
-    });
-  }
-
-  return (
-    <ListRow
-      icon={LogOut}
-      label="Sign out"
-      description={user.email ?? undefined}
-      trailingIcon={null}
-      onPress={handlePress}
-    />
-  );
-}
 
 export function AccountSection({ user }: { user: User }): ReactNode {
   const myCase = useMyCase();
   const dataExport = useDataExport();
+
+  function handleExport(): void {
+    if (!dataExport.isPending) dataExport.mutate();
+  }
+
   return (
     <ListSection title="Account">
+      <ListRow
+        icon={Mail}
+        label={user.email ? 'Change e-mail address' : 'Add an e-mail address'}
+        description={user.email ?? 'So you can also sign in with a code'}
+        onPress={() => router.push('/change-email')}
+      />
       {myCase && (
         <ListRow
           icon={Eye}
@@ -61,10 +36,10 @@ export function AccountSection({ user }: { user: User }): ReactNode {
       <ListRow
         icon={Download}
         label="Export my data"
+        description={dataExport.isPending ? 'Preparing your file…' : undefined}
         trailingIcon={null}
-        onPress={dataExport.mutate}
+        onPress={handleExport}
       />
-      <SignOutRow user={user} />
     </ListSection>
   );
 }

@@ -1,21 +1,17 @@
 import { router } from 'expo-router';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { useUser } from '../../state/session';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import {
-  ADVICE_DISCLAIMER,
-  INDEPENDENCE_DISCLAIMER,
-  OFFICIAL_INFORMATION_NOTE,
-  PROCESSING_TIMES_URL,
-} from '../../ui/disclaimer-text';
+import { ADVICE_DISCLAIMER, INDEPENDENCE_DISCLAIMER } from '../../ui/disclaimer-text';
+import { Column } from '../../ui/layout';
 import { ListRow, ListSection } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Caption, Heading } from '../../ui/text';
+import { AboutSection } from './about-section';
 import { AccountSection } from './account-section';
+import { CommunitySection } from './community-section';
+import { OfficialInformation } from './official-information';
+import { SignOutSection } from './sign-out-section';
 
 export function SettingsScreen(): ReactNode {
   const user = useUser();
@@ -33,22 +29,18 @@ export function SettingsScreen(): ReactNode {
           />
         </ListSection>
       )}
-      <Card>
-        <Heading>Official information</Heading>
-        <Caption>{OFFICIAL_INFORMATION_NOTE}</Caption>
-        <Button
-          variant="secondary"
-          icon={ExternalLink}
-          label="Official processing times"
-          onPress={() => void Linking.openURL(PROCESSING_TIMES_URL)}
-        />
-      </Card>
-      <Card>
-        <Heading>Disclaimer</Heading>
+      <CommunitySection />
+      <OfficialInformation />
+      <AboutSection />
+      {user && <SignOutSection />}
+      <Column gap="xs">
+        <Heading variant="captionStrong" color="muted">
+          Disclaimer
+        </Heading>
         <Caption>
           {INDEPENDENCE_DISCLAIMER} {ADVICE_DISCLAIMER}
         </Caption>
-      </Card>
+      </Column>
     </Screen>
   );
 }
