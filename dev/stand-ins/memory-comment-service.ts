@@ -78,6 +78,7 @@ export function createMemoryCommentService(
         if (comment) throw createForbiddenError();
       }
       remove(community.comments, ({ id }) => id === commentId);
+      community.updateCommentCount(caseId);
       deleteOrphanedContent(backend);
     },
     getPostingStatus: async () => community.getPostingStatus(session.getAccount().user.id),

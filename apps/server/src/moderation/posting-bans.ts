@@ -1,5 +1,6 @@
 import { buildRestriction } from '@visa-timeline/core/access/comment-views';
 import type { ContentTarget, Restriction } from '@visa-timeline/core/api/comments';
+import { findComment } from '../comments/comment-store';
 import type { CommunityWrite } from '../comments/community-transaction';
 import { lockContent } from '../comments/content-locks';
 import type { Database } from '../db/connection';
@@ -7,12 +8,15 @@ import { logAction } from './moderation-log';
 
 /** It behaves the same whether or not the account is already banned under another name. */
 export async function banAuthor(write: CommunityWrite, target: ContentTarget): Promise<void> {
+  const author = await lockContent(write, target);
   await write.transaction
     .insertInto('postingBans')
-    .values({ ...(await lockContent(write, target)), createdAt: write.now })
+    .values({ ...author, createdAt: write.now })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await logAction(write, 'ban_author', target);
+  const comment =
+    'commentId' in target ? await findComment(write.transaction, target.commentId) : null;
+  await logAction(write, 'ban_author', { caseId: comment?.caseId, ...target });
 }
 
 export async function liftBan(write: CommunityWrite, banId: string): Promise<void> {

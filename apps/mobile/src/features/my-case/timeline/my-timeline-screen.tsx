@@ -18,11 +18,13 @@ import { EmptyState } from '../../../ui/empty-state';
 import { Screen } from '../../../ui/screen';
 import { CaseGate } from '../case-gate';
 import { Celebration } from './celebration';
+import { CommunityUpdates } from './community-updates';
 import { DatesToWatch } from './dates-to-watch';
 import { MyMilestones } from './my-milestones';
 import { OpenCaseActions } from './open-case-actions';
 import { OutcomeCard } from './outcome-card';
 import { RefusedEditCard } from './refused-edit-card';
+import { StorageNotices } from './storage-notices';
 import { SyncStatus, UnsyncedVisibilityBanner } from './sync-status';
 import { WaitSummary } from './wait-summary';
 
@@ -45,6 +47,7 @@ function RefusedEdits(): ReactNode {
 function NoCaseScreen(): ReactNode {
   return (
     <Screen kind="tab" title={TITLE}>
+      <StorageNotices />
       <RefusedEdits />
       <EmptyState
         icon={Route}
@@ -82,7 +85,8 @@ function CaseScreen({ myCase }: { myCase: MyCase }): ReactNode {
           </>
         }
       >
-        <UnsyncedVisibilityBanner myCase={myCase} />
+        <StorageNotices />
+        <UnsyncedVisibilityBanner />
         <RefusedEdits />
         <WaitSummary myCase={myCase} placeInLine={placeInLine.data} today={today} />
         {myCase.milestones.length === 0 ? (
@@ -111,6 +115,7 @@ function CaseScreen({ myCase }: { myCase: MyCase }): ReactNode {
           />
         )}
         <DatesToWatch milestones={myCase.milestones} today={today} />
+        <CommunityUpdates />
         <SyncStatus myCase={myCase} />
       </Screen>
       <Celebration />

@@ -1,0 +1,6 @@
+import { createLazyScreen } from '../../ui/lazy-screen';
+
+export default createLazyScreen(
+  () => import('../../features/moderation/moderation-screens'),
+  'LogScreen',
+);

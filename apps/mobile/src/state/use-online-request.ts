@@ -1,0 +1,31 @@
+import { toast } from 'sonner-native';
+import type { DataService } from '../services/data-service';
+import { useIsOnline } from './connectivity';
+import { useRefetchActiveQueries } from './query-client';
+import { useServices } from './services-context';
+import { useAction } from './use-action';
+
+export interface OnlineRequest {
+  run: (data: DataService) => Promise<unknown>;
+  successMessage: string;
+}
+
+/** For writes that are never queued. It reports the result, and refetches what is on screen. */
+export function useOnlineRequest(): {
+  sendRequest: (request: OnlineRequest) => void;
+  isPending: boolean;
+} {
+  const { data } = useServices();
+  const isOnline = useIsOnline();
+  const refetchActiveQueries = useRefetchActiveQueries();
+  const { mutate, isPending } = useAction(async ({ run, successMessage }: OnlineRequest) => {
+    if (!isOnline) {
+      toast.error("You're offline. That needs a connection.");
+      return;
+    }
+    await run(data);
+    toast.success(successMessage);
+    await refetchActiveQueries();
+  });
+  return { sendRequest: mutate, isPending };
+}
