@@ -8,6 +8,7 @@ import { useAction } from './use-action';
 export interface OnlineRequest {
   run: (data: DataService) => Promise<unknown>;
   successMessage: string;
+  onRefetched?: () => void;
 }
 
 /** For writes that are never queued. It reports the result, and refetches what is on screen. */
@@ -18,14 +19,17 @@ export function useOnlineRequest(): {
   const { data } = useServices();
   const isOnline = useIsOnline();
   const refetchActiveQueries = useRefetchActiveQueries();
-  const { mutate, isPending } = useAction(async ({ run, successMessage }: OnlineRequest) => {
-    if (!isOnline) {
-      toast.error("You're offline. That needs a connection.");
-      return;
-    }
-    await run(data);
-    toast.success(successMessage);
-    await refetchActiveQueries();
-  });
+  const { mutate, isPending } = useAction(
+    async ({ run, successMessage, onRefetched }: OnlineRequest) => {
+      if (!isOnline) {
+        toast.error("You're offline. That needs a connection.");
+        return;
+      }
+      await run(data);
+      toast.success(successMessage);
+      await refetchActiveQueries();
+      onRefetched?.();
+    },
+  );
   return { sendRequest: mutate, isPending };
 }

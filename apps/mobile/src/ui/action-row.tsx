@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Action } from './banner';
 import { TextButton } from './button';
 import { Row } from './layout';
+import { SPACING } from './theme';
 
 export interface RowAction extends Action {
   isDestructive?: boolean;
@@ -11,7 +12,7 @@ export interface RowAction extends Action {
 /** The small actions at the foot of a card. */
 export function ActionRow({ actions }: { actions: readonly RowAction[] }): ReactNode {
   return (
-    <Row wrap gap="lg" style={{ rowGap: 0, marginBottom: -8 }}>
+    <Row wrap gap="md" style={{ rowGap: 0, marginBottom: -SPACING.sm }}>
       {actions.map(({ isDestructive, ...action }) => (
         <TextButton key={action.label} {...action} color={isDestructive ? 'danger' : 'accent'} />
       ))}

@@ -7,9 +7,12 @@ export function getPostingStatus(db: Database, userId: string): Promise<PostingS
   return db
     .selectFrom('users')
     .leftJoin('rulesAcceptances', 'rulesAcceptances.userId', 'users.id')
-    .select(({ exists, selectFrom }) => [
+    .select((builder) => [
       'rulesAcceptances.acceptedAt as acceptedRulesAt',
-      exists(selectFrom('postingBans').selectAll().where('postingBans.userId', '=', userId))
+      builder
+        .exists(
+          builder.selectFrom('postingBans').selectAll().where('postingBans.userId', '=', userId),
+        )
         .$castTo<boolean>()
         .as('isBanned'),
     ])

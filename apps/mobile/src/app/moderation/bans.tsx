@@ -1,6 +1,1 @@
-import { createLazyScreen } from '../../ui/lazy-screen';
-
-export default createLazyScreen(
-  () => import('../../features/moderation/moderation-screens'),
-  'BansScreen',
-);
+export { BansScreen as default } from '../../features/moderation/bans-screen';

@@ -1,6 +1,1 @@
-import { createLazyScreen } from '../../ui/lazy-screen';
-
-export default createLazyScreen(
-  () => import('../../features/moderation/moderation-screens'),
-  'QueueScreen',
-);
+export { QueueScreen as default } from '../../features/moderation/queue-screen';

@@ -1,6 +1,1 @@
-import { createLazyScreen } from '../../ui/lazy-screen';
-
-export default createLazyScreen(
-  () => import('../../features/moderation/moderation-screens'),
-  'LogScreen',
-);
+export { LogScreen as default } from '../../features/moderation/log-screen';

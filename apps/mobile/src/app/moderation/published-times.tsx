@@ -1,6 +1,1 @@
-import { createLazyScreen } from '../../ui/lazy-screen';
-
-export default createLazyScreen(
-  () => import('../../features/moderation/moderation-screens'),
-  'PublishedTimesScreen',
-);
+export { PublishedTimesScreen as default } from '../../features/moderation/published-times-screen';

@@ -4,16 +4,15 @@ import {
   publishedTimesInputSchema,
 } from '@visa-timeline/core/api/published-times';
 import type { Stream } from '@visa-timeline/core/case/enums';
+import type { CalendarDate } from '@visa-timeline/core/dates/calendar-date';
 import { formatDate } from '@visa-timeline/core/dates/format-date';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useActionBinder } from '../../state/request-actions';
 import { useToday } from '../../state/today';
 import { useOnlineRequest } from '../../state/use-online-request';
 import { Button } from '../../ui/button';
 import { DateField, findDateTextError, parseDateText } from '../../ui/date-field';
 import { PROCESSING_TIMES_URL } from '../../ui/disclaimer-text';
-import { useTextBinding } from '../../ui/form-bindings';
 import { Column } from '../../ui/layout';
 import { TextField } from '../../ui/text-field';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
@@ -43,17 +42,19 @@ function toInput({ p50Months, p90Months, publishedAt, url }: FormValues): Publis
   };
 }
 
-function createRules(name: keyof FormValues): {
-  validate: (text: string, values: FormValues) => string | undefined;
-} {
+function findErrors(values: FormValues, today: CalendarDate): Partial<FormValues> {
+  const { error } = publishedTimesInputSchema.validate(toInput(values), { abortEarly: false });
+  const messages = (error?.details ?? []).map(
+    ({ path, message }) => [path.join(), message] as const,
+  );
+  const isDateBlank = values.publishedAt.trim() === '';
   return {
-    validate: (_text, values) =>
-      publishedTimesInputSchema
-        .validate(toInput(values), { abortEarly: false })
-        .error?.details.find(({ path }) => path[0] === name)?.message,
+    ...Object.fromEntries(messages),
+    publishedAt: isDateBlank ? 'Enter a date.' : findDateTextError(values.publishedAt, today),
   };
 }
 
+// It does without react-hook-form, which a second route would move into the web's first load.
 export function PublishedTimesForm({
   stream,
   times,
@@ -64,18 +65,35 @@ export function PublishedTimesForm({
   const today = useToday();
   const { sendRequest, isPending } = useOnlineRequest();
   const bindAction = useActionBinder();
-  const { control, formState, handleSubmit } = useForm({ values: toFormValues(times) });
-  useDiscardGuard(formState.isDirty);
-  const dateBinding = useTextBinding(control, 'publishedAt', {
-    validate: (text) => (text.trim() === '' ? 'Enter a date.' : findDateTextError(text, today)),
-  });
+  const [edits, setEdits] = useState<Partial<FormValues> | null>(null);
+  const [errors, setErrors] = useState<Partial<FormValues>>({});
+  const values = { ...toFormValues(times), ...edits };
+  useDiscardGuard(edits !== null);
 
-  const saveTimes = handleSubmit((values) =>
+  function bindField(
+    name: keyof FormValues,
+  ): Pick<ComponentProps<typeof DateField>, 'value' | 'error' | 'onChangeText'> {
+    return {
+      value: values[name],
+      error: errors[name],
+      onChangeText: (text) => {
+        setEdits({ ...edits, [name]: text });
+        setErrors({ ...errors, [name]: undefined });
+      },
+    };
+  }
+
+  function saveTimes(): void {
+    const foundErrors = findErrors(values, today);
+    setErrors(foundErrors);
+    if (Object.values(foundErrors).some(Boolean)) return;
     sendRequest({
       run: (data) => data.setPublishedTimes(stream, toInput(values)),
       successMessage: 'Published times saved',
-    }),
-  );
+      onRefetched: () => setEdits(null),
+    });
+  }
+
   const deletion = bindAction({
     label: 'Delete these times',
     run: (data) => data.deletePublishedTimes(stream),
@@ -89,25 +107,17 @@ export function PublishedTimesForm({
 
   return (
     <Column gap="lg">
-      <TextField
-        label="Months for 50%"
-        inputMode="decimal"
-        {...useTextBinding(control, 'p50Months', createRules('p50Months'))}
-      />
-      <TextField
-        label="Months for 90%"
-        inputMode="decimal"
-        {...useTextBinding(control, 'p90Months', createRules('p90Months'))}
-      />
-      <DateField label="Date published" maxDate={today} {...dateBinding} />
+      <TextField label="Months for 50%" inputMode="decimal" {...bindField('p50Months')} />
+      <TextField label="Months for 90%" inputMode="decimal" {...bindField('p90Months')} />
+      <DateField label="Date published" maxDate={today} {...bindField('publishedAt')} />
       <TextField
         label="Link to the page"
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
-        {...useTextBinding(control, 'url', createRules('url'))}
+        {...bindField('url')}
       />
-      <Button label="Save" isBusy={isPending} onPress={() => void saveTimes()} />
+      <Button label="Save" isBusy={isPending} onPress={saveTimes} />
       {times && <Button variant="danger" label={deletion.label} onPress={deletion.onPress} />}
     </Column>
   );

@@ -30,8 +30,8 @@ function listReviews(
   createReview: (isHidden: boolean) => RequestAction,
   { isHidden, isReviewed }: { isHidden: boolean; isReviewed: boolean },
 ): RequestAction[] {
-  const restoration = isHidden ? createReview(false) : { ...createReview(false), label: 'Dismiss' };
-  return isReviewed ? [restoration] : [createReview(true), restoration];
+  const restoration = { ...createReview(false), label: isHidden ? 'Restore' : 'Dismiss' };
+  return isReviewed ? [restoration] : [{ ...createReview(true), label: 'Hide' }, restoration];
 }
 
 function listActions(item: QueueItem, isReviewed: boolean): RequestAction[] {

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -12,7 +12,7 @@ import { ModeratorScreen } from './moderator-screen';
 import { QueueList } from './queue-list';
 
 const TOOLS = [
-  { icon: EyeOff, label: 'Hidden text', path: '/moderation/hidden' },
+  { icon: EyeOff, label: 'Hidden text', path: '/moderation?status=hidden' },
   { icon: Ban, label: 'Stopped authors', path: '/moderation/bans' },
   { icon: CalendarClock, label: 'Published times', path: '/moderation/published-times' },
   { icon: ScrollText, label: 'Action log', path: '/moderation/log' },
@@ -29,7 +29,7 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
   );
 }
 
-export function QueueScreen(): ReactNode {
+function OpenQueueScreen(): ReactNode {
   return (
     <ModeratorScreen title="Moderation Queue">
       <Column gap="lg">
@@ -49,10 +49,15 @@ export function QueueScreen(): ReactNode {
   );
 }
 
-export function HiddenTextScreen(): ReactNode {
+function HiddenTextScreen(): ReactNode {
   return (
     <ModeratorScreen title="Hidden text">
       <QueueList status="hidden" />
     </ModeratorScreen>
   );
+}
+
+export function QueueScreen(): ReactNode {
+  const { status } = useLocalSearchParams<{ status?: 'hidden' }>();
+  return status === 'hidden' ? <HiddenTextScreen /> : <OpenQueueScreen />;
 }

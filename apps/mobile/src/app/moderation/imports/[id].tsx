@@ -1,6 +1,1 @@
-import { createLazyScreen } from '../../../ui/lazy-screen';
-
-export default createLazyScreen(
-  () => import('../../../features/moderation/moderation-screens'),
-  'ImportScreen',
-);
+export { ImportScreen as default } from '../../../features/moderation/import-screen';

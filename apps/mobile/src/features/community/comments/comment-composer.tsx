@@ -27,7 +27,7 @@ function describeDraft(body: string, view: CaseView, ownCase: OwnCase | null): s
   if (length > LENGTH_HINT_THRESHOLD) {
     return `${formatNumber(length)} of ${formatNumber(MAX_COMMENT_LENGTH)} characters`;
   }
-  const label = view.isMine ? view.label : 'an anonymous label, used only here';
+  const label = view.isMine ? view.label : 'an anonymous label';
   return `Shown under ${getShownNickname(ownCase) ?? label}`;
 }
 

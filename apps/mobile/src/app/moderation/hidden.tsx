@@ -1,6 +1,0 @@
-import { createLazyScreen } from '../../ui/lazy-screen';
-
-export default createLazyScreen(
-  () => import('../../features/moderation/moderation-screens'),
-  'HiddenTextScreen',
-);
