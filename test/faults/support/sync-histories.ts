@@ -47,6 +47,7 @@ const ACTIONS = {
   deliverResponse: [6, ({ network }, _, { index }) => network.deliverResponse(index)],
   loseResponse: [2, ({ network }, _, { index }) => network.loseResponse(index)],
   deliverAll: [3, (simulation) => simulation.deliverAll()],
+  overtakeResponse: [3, (simulation, _, { index }) => simulation.overtakeResponse(index)],
   runRetries: [2, () => vi.runOnlyPendingTimers()],
   foreground: [2, (_, { caseSync }) => void caseSync.sync()],
   restart: [2, (simulation, client) => simulation.restartClient(client)],

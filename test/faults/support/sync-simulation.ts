@@ -34,10 +34,16 @@ export class SyncSimulation {
     this.userId = this.backend.findOrCreateAccount('applicant@example.com').user.id;
     const [phone, browser] = [0, 1].map(() => ({
       disk: createFaultyStorage(),
-      session: new MemorySession(this.backend, this.userId),
+      session: this.createSession(),
     }));
     this.clients = [phone, browser, browser].map((device) => ({ device, records: [] }));
     for (const client of this.clients) this.restartClient(client);
+  }
+
+  createSession() {
+    const session = new MemorySession(this.backend);
+    session.setUserId(this.userId);
+    return session;
   }
 
   getBackendCase() {
@@ -63,7 +69,7 @@ export class SyncSimulation {
     for (const { caseSync } of clients) caseSync.stop();
     await clearConfirmedCase(device.disk.connect(), this.userId).catch(() => undefined);
     device.session.setUserId(null);
-    device.session = new MemorySession(this.backend, this.userId);
+    device.session = this.createSession();
     for (const client of clients) this.restartClient(client);
   }
 
@@ -99,6 +105,14 @@ export class SyncSimulation {
       network.deliverResponse(0);
     }
     throw new Error(`The clients still send requests after ${MAX_ROUND_TRIPS} round trips`);
+  }
+
+  /** Answers one request, and holds the response back while all other traffic completes. */
+  async overtakeResponse(index) {
+    await this.network.deliverRequest(index);
+    const heldResponses = this.network.responses.splice(0);
+    await this.deliverAll();
+    this.network.responses.push(...heldResponses);
   }
 
   /** Ends every fault, and leaves the clients to their own retries. */

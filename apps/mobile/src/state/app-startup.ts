@@ -1,12 +1,12 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
-import { useOfflineToast } from './connectivity';
 import { rollCacheOver } from './date-rollover';
 import { isDisclaimerAcceptedAtom } from './disclaimer';
 import { useServices } from './services-context';
 import { userAtom } from './session';
 import { useToday } from './today';
+import { useOfflineToast } from './use-offline-toast';
 
 /** Runs the app-wide effects. Returns true once the device's stored state has been read. */
 export function useAppStartup(): boolean {

@@ -95,6 +95,7 @@ export function useCaseView(caseId: string): RemoteData<CaseView | null> {
   const { data } = useServices();
   const queryClient = useQueryClient();
   const listKey = useAccountKey('cases');
+  const commentsKey = useAccountKey('comments', caseId);
 
   async function fetchCase(): Promise<CaseView | null> {
     try {
@@ -105,6 +106,7 @@ export function useCaseView(caseId: string): RemoteData<CaseView | null> {
       updateCachedData<InfiniteData<CaseListPage>>(queryClient, { queryKey: listKey }, (list) =>
         removeFromPages(list, caseId),
       );
+      queryClient.removeQueries({ queryKey: commentsKey });
       return null;
     }
   }

@@ -6,6 +6,8 @@ import { Banner } from './banner';
 import { EmptyState } from './empty-state';
 import { Skeleton } from './skeleton';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const CACHE_MESSAGES = {
   offline: "You're offline.",
   failed: "Couldn't update.",
@@ -31,7 +33,7 @@ interface RemoteContentProps<T> {
 
 function formatDateAndTime(instant: Date): string {
   const time = instant.toLocaleTimeString('en-AU', { hour: 'numeric', minute: '2-digit' });
-  return `${formatDate(toLocalDate(instant))}, ${time}`;
+  return `${formatDate(toLocalDate(instant))}, ${time}`.replaceAll(' ', NO_BREAK_SPACE);
 }
 
 /** Renders the loading, error and offline states around data from the backend. */

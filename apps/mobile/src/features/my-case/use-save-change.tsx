@@ -6,7 +6,6 @@ import { useIsOnline } from '../../state/connectivity';
 import { deviceRecordAtom, useCaseSync } from '../../state/my-case';
 import { SYNC_GRACE_PERIOD_MS } from '../../state/sync-delay';
 import { describeExposure } from '../../state/sync/describe-exposure';
-import type { DeviceRecord } from '../../state/sync/device-record';
 import { Button } from '../../ui/button';
 
 const LONG_TOAST_DURATION_MS = 10_000;
@@ -23,13 +22,29 @@ type SaveChange = (
   options?: SaveOptions,
 ) => Promise<void>;
 
+type Store = ReturnType<typeof useStore>;
+
+function dismissWhenExposureEnds(store: Store, toastId: string): void {
+  const unsubscribe = store.sub(deviceRecordAtom, () => {
+    const record = store.get(deviceRecordAtom);
+    if (record && describeExposure(record)) return;
+    toast.dismiss(toastId);
+    unsubscribe();
+  });
+}
+
 function showSaveToast(
-  record: DeviceRecord,
+  store: Store,
   editId: string,
   successMessage: string,
   onUndo: SaveOptions['onUndo'],
 ): void {
   toast.dismiss();
+  const record = store.get(deviceRecordAtom);
+  if (!record) {
+    toast.info('Sign in again to sync this change.');
+    return;
+  }
   const refusal = record.refused.find(({ edit }) => edit.id === editId);
   if (refusal) {
     toast.error('Not saved', { description: `${refusal.error.message} Review it on My Timeline.` });
@@ -38,10 +53,12 @@ function showSaveToast(
   const isPending = record.pending.some(({ edit }) => edit.id === editId);
   const exposure = describeExposure(record);
   toast.success(successMessage, {
+    id: editId,
     ...(isPending && { description: exposure ?? "It's on this device, and syncs when it can." }),
     ...(onUndo && { action: <Button variant="secondary" label="Undo" onPress={onUndo} /> }),
     ...((onUndo || exposure) && { duration: LONG_TOAST_DURATION_MS }),
   });
+  if (exposure) dismissWhenExposureEnds(store, editId);
 }
 
 /** Returns a function that stores a change on the device. A toast then says what became of it. */
@@ -52,10 +69,8 @@ export function useSaveChange(): SaveChange {
   return async (change, successMessage, { replacedEditId, onUndo } = {}) => {
     const editId = await caseSync.saveChange(change, replacedEditId);
     const gracePeriod = delay(isOnline ? SYNC_GRACE_PERIOD_MS : 0);
-    void Promise.race([caseSync.waitForSync(), gracePeriod]).then(() => {
-      const record = store.get(deviceRecordAtom);
-      if (record) showSaveToast(record, editId, successMessage, onUndo);
-      else toast.info('Sign in again to sync this change.');
-    });
+    void Promise.race([caseSync.waitForSync(), gracePeriod]).then(() =>
+      showSaveToast(store, editId, successMessage, onUndo),
+    );
   };
 }
