@@ -14,8 +14,8 @@ async function requestGoogleCredential(clientIds: ClientIds): Promise<ProviderCr
   if (response.type === 'cancelled') return null;
   const { idToken } = response.data;
   if (!idToken) throw new Error("Google's response has no idToken: check webClientId");
-  // The backend accepts a token once, so the next sign-in must not get this one from a cache.
-  await Promise.allSettled([GoogleSignin.clearCachedAccessToken(idToken), GoogleSignin.signOut()]);
+  // The backend accepts a token once, and a signed-in library would return this one again.
+  await GoogleSignin.signOut();
   return { type: 'google', idToken };
 }
 

@@ -8,9 +8,9 @@ import { deleteRateLimits } from '../auth/rate-limit-store';
 import type { ServerContext } from '../context';
 
 export async function deleteUser(
-  context: ServerContext,
+  context: Pick<ServerContext, 'db' | 'settings' | 'providers'>,
   userId: string,
-  logger: FastifyBaseLogger,
+  logger: Pick<FastifyBaseLogger, 'warn'>,
 ): Promise<void> {
   const { db, settings } = context;
   const refreshTokens = await db.transaction().execute(async (transaction) => {

@@ -17,9 +17,9 @@ export function encryptRefreshToken(secret: string, refreshToken: string): Promi
 
 /** Never rejects: the identities are already deleted, so a failure is only logged. */
 export async function revokeRefreshTokens(
-  { providers, settings }: ServerContext,
+  { providers, settings }: Pick<ServerContext, 'providers' | 'settings'>,
   encryptedTokens: string[],
-  logger: FastifyBaseLogger,
+  logger: Pick<FastifyBaseLogger, 'warn'>,
 ): Promise<void> {
   const revocations = encryptedTokens.map(async (encryptedToken) => {
     try {

@@ -31,7 +31,7 @@ const SECTIONS: LegalSection[] = [
     statements: [
       'Our hosting provider holds the database, and our mail provider delivers your codes.',
       "Google or Apple learns that you use this app if you sign in with them. Where the website offers Google sign-in, its sign-in screen loads Google's script, so Google sees that visit.",
-      "Some timelines are imported from community spreadsheets, with no names or notes. If one is yours, write to us and we'll remove it.",
+      "Some timelines are imported from community spreadsheets, with no names or notes. If one is yours, you can ask a moderator to remove it. We then keep only hashes of its row, so that it isn't imported again.",
     ],
   },
   {
