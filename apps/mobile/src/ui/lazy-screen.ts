@@ -1,4 +1,4 @@
-import { type ComponentType, lazy } from 'react';
+import { type ComponentType, createElement, lazy } from 'react';
 
 /**
  * For routes that share a large dependency. The web bundler moves a module that two routes import
@@ -8,5 +8,9 @@ export function createLazyScreen<Name extends string>(
   loadModule: () => Promise<Record<NoInfer<Name>, ComponentType>>,
   exportName: Name,
 ): ComponentType {
-  return lazy<ComponentType>(async () => ({ default: (await loadModule())[exportName] }));
+  const Screen = lazy<ComponentType>(async () => ({ default: (await loadModule())[exportName] }));
+  // The router wraps each route in lazy(), which cannot resolve to another lazy component.
+  return function LazyScreen() {
+    return createElement(Screen);
+  };
 }
