@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createHttpServices } from '@visa-timeline/mobile/src/services/http/http-services';
+import { partition } from 'es-toolkit';
+import { seedContent } from '../../dev/seed-content';
 import { seedCases } from '../../dev/seed-database';
 import { MemoryBackend } from '../../dev/stand-ins/memory-backend';
 import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
@@ -18,7 +20,9 @@ async function startMemoryBackend(records = []) {
 
 async function startHttpBackend(records = []) {
   const { server, db, inbox, createUser } = await startTestServer();
-  await seedCases(db, records);
+  const [importedCases, userCases] = partition(records, ({ source }) => source === 'imported');
+  await seedCases(db, userCases);
+  await seedContent(db, { importedCases });
   const baseUrl = await server.listen({ host: '127.0.0.1', port: 0 });
   return {
     async connectDevice(email, { isModerator = false } = {}) {

@@ -1,11 +1,11 @@
 import type { RowAction } from '../ui/action-row';
-import { useConfirm } from '../ui/confirm';
+import { type Confirmation, useConfirm } from '../ui/confirm';
 import { type OnlineRequest, useOnlineRequest } from './use-online-request';
 
 export interface RequestAction extends OnlineRequest {
   label: string;
   isDestructive?: boolean;
-  confirmation?: { title: string; message: string; confirmLabel: string };
+  confirmation?: Omit<Confirmation, 'onConfirm'>;
 }
 
 /** Returns the function that turns a description of an action into a button's props. */
@@ -33,6 +33,7 @@ export function createClaim(caseId: string): RequestAction {
       message:
         "A moderator can remove the imported timeline, so that you aren't counted twice. They aren't shown who asked, and your own timeline doesn't change.",
       confirmLabel: 'Ask for removal',
+      confirmVariant: 'primary',
     },
   };
 }

@@ -3,10 +3,12 @@ import { Button } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
-interface Confirmation {
+export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Defaults to `danger`. */
+  confirmVariant?: 'danger' | 'primary';
   cancelLabel?: string;
   onConfirm: () => void;
 }
@@ -41,7 +43,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
           onClose={closeSheet}
           footer={
             <>
-              <Button variant="danger" label={confirmation.confirmLabel} onPress={handleConfirm} />
+              <Button
+                variant={confirmation.confirmVariant ?? 'danger'}
+                label={confirmation.confirmLabel}
+                onPress={handleConfirm}
+              />
               <Button
                 variant="plain"
                 label={confirmation.cancelLabel ?? 'Cancel'}

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { createContext, type ReactNode, use } from 'react';
+import { type ComponentProps, createContext, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from './button';
@@ -25,6 +25,7 @@ interface ScreenFrameProps {
 interface ScreenProps extends ScreenFrameProps {
   gap?: SpacingName;
   onRefresh?: () => Promise<unknown>;
+  scrollProps?: ComponentProps<typeof ScrollView>;
 }
 
 function Notice(): ReactNode {
@@ -83,11 +84,18 @@ export function ScreenFrame({
   );
 }
 
-export function Screen({ gap = 'md', onRefresh, children, ...frameProps }: ScreenProps): ReactNode {
+export function Screen({
+  gap = 'md',
+  onRefresh,
+  scrollProps,
+  children,
+  ...frameProps
+}: ScreenProps): ReactNode {
   const refreshProps = usePullToRefresh(onRefresh);
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
+        {...scrollProps}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       >

@@ -1,17 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useCaseView } from '../../state/case-queries';
 import { useRefetchActiveQueries } from '../../state/query-client';
 import { useToday } from '../../state/today';
 import { CaseViewCards } from '../../ui/case/case-view-cards';
 import { EmptyState } from '../../ui/empty-state';
-import { Column } from '../../ui/layout';
 import { RemoteContent } from '../../ui/remote-content';
-import { ScreenFrame } from '../../ui/screen';
-import { CONTENT_COLUMN_STYLE, SPACING } from '../../ui/theme';
-import { usePullToRefresh } from '../../ui/use-pull-to-refresh';
+import { Screen } from '../../ui/screen';
 import { CommentThread } from './comments/comment-thread';
 import { ThreadFooter } from './comments/thread-footer';
 import { useScrollToEnd } from './comments/use-scroll-to-end';
@@ -24,46 +20,36 @@ export function TimelineDetailScreen(): ReactNode {
   const { id, section } = useLocalSearchParams<{ id: string; section?: 'comments' }>();
   const remote = useCaseView(id);
   const today = useToday();
-  const refreshProps = usePullToRefresh(useRefetchActiveQueries());
+  const refetchQueries = useRefetchActiveQueries();
   const { scrollProps, scrollToEnd } = useScrollToEnd(section === 'comments');
   const isShareable = remote.data && remote.data.visibility !== 'private';
   return (
-    <ScreenFrame
+    <Screen
       title="Timeline"
       actions={isShareable && <ShareLinkButton path={`/timeline/${id}`} />}
       footer={remote.data && <ThreadFooter view={remote.data} onPosted={scrollToEnd} />}
+      scrollProps={scrollProps}
+      onRefresh={refetchQueries}
     >
-      <ScrollView
-        {...scrollProps}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={<RefreshControl {...refreshProps} />}
-      >
-        <Column gap="md" style={styles.content}>
-          <RemoteContent remote={remote}>
-            {(view) =>
-              view ? (
-                <>
-                  <CaseViewCards view={view} today={today} />
-                  {view.source === 'imported' && <ImportCard view={view} />}
-                  <ComparisonCard view={view} />
-                  <PublicTextActions view={view} />
-                  <CommentThread view={view} />
-                </>
-              ) : (
-                <EmptyState
-                  icon={EyeOff}
-                  title="You can't view this timeline"
-                  message="It's private, or it has been deleted."
-                />
-              )
-            }
-          </RemoteContent>
-        </Column>
-      </ScrollView>
-    </ScreenFrame>
+      <RemoteContent remote={remote}>
+        {(view) =>
+          view ? (
+            <>
+              <CaseViewCards view={view} today={today} />
+              {view.source === 'imported' && <ImportCard view={view} />}
+              <ComparisonCard view={view} />
+              <PublicTextActions view={view} />
+              <CommentThread view={view} />
+            </>
+          ) : (
+            <EmptyState
+              icon={EyeOff}
+              title="You can't view this timeline"
+              message="It's private, or it has been deleted."
+            />
+          )
+        }
+      </RemoteContent>
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { ...CONTENT_COLUMN_STYLE, padding: SPACING.lg, paddingTop: SPACING.xs },
-});

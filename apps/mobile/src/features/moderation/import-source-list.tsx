@@ -27,6 +27,7 @@ function ImportSourceCard({
       title: `Verify ${formatCount(unverifiedCount, 'timeline')}?`,
       message: `Every timeline from ${name} will count in the statistics and the estimates.`,
       confirmLabel: 'Verify import',
+      confirmVariant: 'primary',
     },
   });
   const removal = bindAction({
