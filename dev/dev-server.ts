@@ -3,7 +3,8 @@ import { createServer } from '@visa-timeline/server/create-server';
 import { createPool, type Database, withDatabase } from '@visa-timeline/server/db/connection';
 import { migrateDatabase } from '@visa-timeline/server/db/migrate';
 import { createSmtpMailer } from '@visa-timeline/server/mail/mailer';
-import { readSettings } from '@visa-timeline/server/settings';
+import { readSettings, type Settings } from '@visa-timeline/server/settings';
+import type { FastifyInstance } from 'fastify';
 import { LOCAL_SETTINGS } from './local-settings';
 import { MODERATOR_EMAIL } from './sample-accounts';
 import { simulateContent } from './sample-community/simulate-content';
@@ -19,12 +20,8 @@ async function seedEmptyDatabase(db: Database): Promise<void> {
   await db.insertInto('users').values({ email: MODERATOR_EMAIL, isModerator: true }).execute();
 }
 
-/** Starts the real server on the sample community. It proxies the web app from `bundlerUrl`. */
-export async function startDevServer(
-  environment: NodeJS.ProcessEnv,
-  bundlerUrl: string,
-): Promise<void> {
-  const settings = readSettings({ ...LOCAL_SETTINGS, ...environment });
+/** Builds the real server, after filling an empty database with the sample community. */
+export async function createSampleServer(settings: Settings): Promise<FastifyInstance> {
   await withDatabase(settings.DATABASE_URL, async (db) => {
     await migrateDatabase(db);
     await seedEmptyDatabase(db);
@@ -36,6 +33,17 @@ export async function startDevServer(
     { settings, pool, mailer, notice: SAMPLE_NOTICE },
     { level: 'error' },
   );
+  server.addHook('onClose', () => pool.end());
+  return server;
+}
+
+/** Serves the API, and proxies the web app from `bundlerUrl`. */
+export async function startDevServer(
+  environment: NodeJS.ProcessEnv,
+  bundlerUrl: string,
+): Promise<void> {
+  const settings = readSettings({ ...LOCAL_SETTINGS, ...environment });
+  const server = await createSampleServer(settings);
   // One origin for the app and the API, as in production, keeps the session cookie first-party.
   await server.register(fastifyHttpProxy, {
     upstream: bundlerUrl,

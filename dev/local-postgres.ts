@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { withDatabase } from '@visa-timeline/server/db/connection';
+import { retry } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
 // Debian's PostgreSQL admits a local role without a password only over this socket.
@@ -59,5 +60,7 @@ export async function ensureDatabase(name: string, templateName = 'template0'): 
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await runOnServer(sql`drop database if exists ${sql.id(name)} with (force)`);
+  // Only a superuser may terminate an autovacuum worker, so a drop that meets one fails.
+  const statement = sql`drop database if exists ${sql.id(name)} with (force)`;
+  await retry(() => runOnServer(statement), { retries: 10, delay: 500 });
 }

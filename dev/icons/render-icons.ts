@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
-import { findChromium } from '../chromium-path';
+import { getLaunchOptions } from '../chromium';
 import { drawIcon, type IconStyle, type Palette } from './draw-icon';
 
 const APP_DIRECTORY = new URL('../../apps/mobile/', import.meta.url);
@@ -28,7 +28,7 @@ const IMAGES: Record<string, IconStyle & { size: number }> = {
   'public/apple-touch-icon.png': { ...SQUARE, size: 180 },
 };
 
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch(getLaunchOptions());
 const page = await browser.newPage();
 for (const [path, { size, ...style }] of Object.entries(IMAGES)) {
   await page.setViewportSize({ width: size, height: size });

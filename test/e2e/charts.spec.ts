@@ -1,5 +1,5 @@
 import { chromium, expect } from '@playwright/test';
-import { getLaunchOptions } from '../support/chromium';
+import { getLaunchOptions } from '../../dev/chromium';
 import { expectText, openApp, pressControl } from './support/actions';
 import { test } from './support/fixtures';
 

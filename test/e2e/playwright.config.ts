@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { getLaunchOptions } from '../support/chromium';
+import { getLaunchOptions } from '../../dev/chromium';
 
 export default defineConfig({
   globalSetup: './support/build-web-app.ts',
