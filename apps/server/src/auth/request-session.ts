@@ -51,7 +51,7 @@ export async function authenticateRequest(
   const isRead = ['GET', 'HEAD'].includes(reply.request.method);
   if (credential.isCookie && !isRead) assertSameOrigin(reply.request, context);
 
-  const session = await resumeSession(context.db, credential.token, context.getNow());
+  const session = await resumeSession(context, credential.token, context.getNow());
   if (credential.isCookie && session?.isExtended)
     setSessionCookie(reply, context, credential.token);
   return session?.viewer ?? null;

@@ -1,12 +1,21 @@
 import { randomBytes } from 'node:crypto';
 import type { Viewer } from '@visa-timeline/core/access/case-access';
 import { SESSION_LIFETIME_DAYS } from '@visa-timeline/core/api/auth';
+import type { Timestamp } from '@visa-timeline/core/dates/calendar-date';
+import type { ServerContext } from '../context';
 import type { Database } from '../db/connection';
+import { definePreparedQuery, formatColumns } from '../db/prepared-query';
 import { computeSha256 } from './hashing';
 
 const TOKEN_BYTE_COUNT = 32;
 const MS_PER_HOUR = 3_600_000;
 export const SESSION_LIFETIME_MS = SESSION_LIFETIME_DAYS * 24 * MS_PER_HOUR;
+
+const selectSession = definePreparedQuery<Viewer & { lastUsedAt: Timestamp }>(
+  'select-session',
+  `select ${formatColumns(['id', 'isModerator', 'lastUsedAt'])}
+   from sessions join users on users.id = user_id where token_hash = $1`,
+);
 
 /** Returns the session's token. Only its hash is stored. */
 export async function createSession(db: Database, userId: string, now: Date): Promise<string> {
@@ -20,17 +29,12 @@ export async function createSession(db: Database, userId: string, now: Date): Pr
 
 /** Returns the user of an unexpired session, and extends it at most once an hour. */
 export async function resumeSession(
-  db: Database,
+  { db, pool }: Pick<ServerContext, 'db' | 'pool'>,
   token: string,
   now: Date,
 ): Promise<{ viewer: Viewer; isExtended: boolean } | null> {
   const tokenHash = computeSha256(token);
-  const session = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['id', 'isModerator', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [session] = await selectSession(pool, tokenHash);
   if (!session) return null;
 
   const idleMs = now.getTime() - Date.parse(session.lastUsedAt);
