@@ -1,6 +1,7 @@
 import type { State, Stream } from '../case/enums';
 import type { OptionalAnswers } from '../case/types';
 import { isOccupationCode } from '../occupations/occupations';
+import { extractReplies } from './extract-replies';
 import { getOccupationIndex } from './read-occupation';
 import { STATE_INDEX } from './read-state';
 import { STREAM_INDEX } from './read-stream';
@@ -21,17 +22,12 @@ export interface DetailExtraction {
 const ANSWER_INDEX = createPhraseIndex(
   new Map<string, PastedDetails>([
     ['onshore', { onshore: true }],
+    ['not onshore', { onshore: false }],
     ['offshore', { onshore: false }],
     ['regional', { regional: true }],
-    ['regional yes', { regional: true }],
-    ['regional no', { regional: false }],
     ['non regional', { regional: false }],
     ['not regional', { regional: false }],
     ['accredited', { accredited: true }],
-    ['accredited yes', { accredited: true }],
-    ['accredited sponsor yes', { accredited: true }],
-    ['accredited no', { accredited: false }],
-    ['accredited sponsor no', { accredited: false }],
     ['non accredited', { accredited: false }],
     ['not accredited', { accredited: false }],
   ]),
@@ -43,8 +39,9 @@ const FIELD_NAME_WORDS = createWordSet(
 
 /** Returns null if `text` has two values for one field, as in "DE or TRT". */
 export function extractDetails(text: string): DetailExtraction | null {
+  const replies = extractReplies(text);
   // Titles go first, since one can contain the name of a stream or a state.
-  const titles = extractPhrases(splitIntoWords(text), getOccupationIndex());
+  const titles = extractPhrases(splitIntoWords(replies.otherText), getOccupationIndex());
   const streams = extractPhrases(titles.otherWords, STREAM_INDEX);
   const states = extractPhrases(streams.otherWords, STATE_INDEX);
   const answers = extractPhrases(states.otherWords, ANSWER_INDEX);
@@ -52,7 +49,7 @@ export function extractDetails(text: string): DetailExtraction | null {
   const codes = writtenCodes.length > 0 ? writtenCodes : titles.values;
   if ([codes, streams.values, states.values].some(({ length }) => length > 1)) return null;
   const details: PastedDetails = {};
-  for (const answer of answers.values) Object.assign(details, answer);
+  for (const answer of [...answers.values, replies.answers]) Object.assign(details, answer);
   if (streams.values[0]) details.stream = streams.values[0];
   if (codes[0]) details.occupationCode = codes[0];
   if (states.values[0]) details.state = states.values[0];

@@ -5,6 +5,10 @@ const ABSENCE_WORDS = createWordSet(`pending waiting awaiting awaited wait no no
 const QUALIFIER_WORDS = createWordSet(`a still yet in for so far applicable required needed
   requested received stated done lodged approved granted news update mm yy yyyy`);
 
+// Other symbols can stand for a value, such as "####" for a date or a party popper for a grant.
+// U+FFFD is a dash in a file that is not UTF-8.
+const ABSENCE_SYMBOLS_PATTERN = /^(?:[\s\p{Pd}−?._/\\*'"…✗✘❌⏳⌛🤞🙏\ufffd]|\ufe0f)*$/u;
+
 export function isAbsenceWord(word: string): boolean {
   return ABSENCE_WORDS.has(word);
 }
@@ -16,5 +20,6 @@ export function isPlaceholderWord(word: string): boolean {
 /** True for text that stands for no value: "", "-", "N/A", "Pending", "not yet". */
 export function isPlaceholder(text: string): boolean {
   const words = splitIntoWords(text);
-  return words.length === 0 || (words.some(isAbsenceWord) && words.every(isPlaceholderWord));
+  if (words.length === 0) return ABSENCE_SYMBOLS_PATTERN.test(text);
+  return words.some(isAbsenceWord) && words.every(isPlaceholderWord);
 }

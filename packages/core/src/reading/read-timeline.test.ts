@@ -196,3 +196,23 @@ describe('readTimeline limits', () => {
     );
   });
 });
+
+describe('readTimeline questions and replies', () => {
+  it.each([
+    ['Onshore: No', { onshore: false }],
+    ['Offshore? no', { onshore: true }],
+    ['Onshore/Offshore: Onshore', { onshore: true }],
+    ['Onshore - no s56', { onshore: true }],
+    ['Regional area: ❌', { regional: false }],
+    ['Regional - N / Accredited sponsor: Y', { regional: false, accredited: true }],
+    ['Priority: yes', { prioritySector: true }],
+    ['Regional: N/A\nAccredited: unknown\nOnshore:', {}],
+  ])('reads %j', (text, expected) => {
+    expect(readTimeline(text, TODAY)).toEqual({
+      ...expected,
+      milestones: [],
+      incomplete: [],
+      unread: [],
+    });
+  });
+});

@@ -1,4 +1,5 @@
 const WORD_PATTERN = /\p{L}+|\d+/gu;
+const ACCENT_PATTERN = /\p{M}/gu;
 
 export interface PhraseIndex<T> {
   valueByPhrase: ReadonlyMap<string, T>;
@@ -11,9 +12,9 @@ export interface PhraseMatches<T> {
   otherWords: string[];
 }
 
-/** Returns the lower-case runs of letters and of digits: "186DE" gives "186" and "de". */
+/** Returns the unaccented, lower-case runs of letters and of digits: "186DE" gives "186" and "de". */
 export function splitIntoWords(text: string): string[] {
-  return text.normalize('NFKC').toLowerCase().match(WORD_PATTERN) ?? [];
+  return text.normalize('NFKD').replace(ACCENT_PATTERN, '').toLowerCase().match(WORD_PATTERN) ?? [];
 }
 
 /** Normalises `text` for a lookup that ignores letter case, spacing and punctuation. */
