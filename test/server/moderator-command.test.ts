@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { beforeEach, expect, test } from 'vitest';
+import { getDatabaseUrl } from '../../dev/local-postgres';
 import { createTestDatabase } from '../support/test-database';
 
 let database;
@@ -42,4 +43,9 @@ test('remove fails for an unknown address', () => {
     status: 1,
     stderr: expect.stringContaining('No account has the address nobody@example.com.'),
   });
+});
+
+test('a database failure is reported with its cause', () => {
+  database.url = getDatabaseUrl('visa_timeline_missing');
+  expect(runCommand('add', 'moderator@example.com').stderr).toContain('does not exist');
 });

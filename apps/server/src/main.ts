@@ -1,5 +1,4 @@
 import closeWithGrace from 'close-with-grace';
-import { compact } from 'es-toolkit';
 import { createServer } from './create-server';
 import { createRequestPool, withDatabase } from './db/connection';
 import { migrateDatabase } from './db/migrate';
@@ -8,6 +7,7 @@ import { REQUEST_LIMITS } from './http/request-limits';
 import { assertWebBuildExists, serveWebApp } from './http/web-app';
 import { createSmtpMailer } from './mail/mailer';
 import { readSettings } from './settings';
+import { describeError } from './system/describe-error';
 import { exitWithError } from './system/serialize-error';
 
 const SHUTDOWN_TIMEOUT_MS = REQUEST_LIMITS.handlerTimeout + 3000;
@@ -34,12 +34,6 @@ async function startServer(): Promise<void> {
     await pool.end();
   });
   await server.listen({ port: settings.PORT, host: settings.HOST });
-}
-
-function describeError(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  const causes: unknown[] = error instanceof AggregateError ? error.errors : [error.cause];
-  return compact([error.message, ...compact(causes).map(describeError)]).join(': ');
 }
 
 await startServer().catch((error: unknown) => {

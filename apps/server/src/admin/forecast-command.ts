@@ -1,7 +1,7 @@
 import { type CalendarDate, isCalendarDate } from '@visa-timeline/core/dates/calendar-date';
 import { DATE_ORDERS, type DateOrder } from '@visa-timeline/core/reading/read-date';
 import { Command, InvalidArgumentError, Option } from 'commander';
-import { formatRowLocation } from '../imports/sheet-errors';
+import { formatOmissions } from '../imports/format-report';
 
 // The reader refuses a row with a date after `today`. Here only the date is ignored, not the row.
 const MAX_DATE = '9999-12-31';
@@ -19,13 +19,9 @@ function parseDateArgument(text: string): CalendarDate {
 async function runForecast(path: string, { asOf, dates }: ForecastOptions): Promise<void> {
   const { readSheet } = await import('../imports/read-sheet');
   const { forecastSheet } = await import('./forecast-sheet');
-  const { cases, refused, skipped } = await readSheet(path, { today: MAX_DATE, dateOrder: dates });
-  for (const row of refused) console.error(`${formatRowLocation(row)} (refused): ${row.message}`);
-  for (const row of skipped) {
-    console.error(`${formatRowLocation(row)} (cell skipped): ${row.message}`);
-  }
-  const { lines, warnings } = forecastSheet(cases, asOf);
-  for (const warning of warnings) console.error(warning);
+  const reading = await readSheet(path, { today: MAX_DATE, dateOrder: dates });
+  const { lines, warnings } = forecastSheet(reading.cases, asOf);
+  for (const warning of [...formatOmissions(reading), ...warnings]) console.error(warning);
   for (const line of lines) console.log(JSON.stringify(line));
 }
 

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { describeError } from '../system/describe-error';
 import { createDeleteAccountCommand } from './delete-account-command';
 import { createForecastCommand } from './forecast-command';
 import { createImportCommand } from './import-command';
@@ -13,6 +14,6 @@ program.addCommand(createForecastCommand());
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(`error: ${error instanceof Error ? error.message : String(error)}`);
+  console.error(`error: ${describeError(error)}`);
   process.exitCode = 1;
 }

@@ -12,13 +12,20 @@ function formatNames(heading: string, names: string[]): string[] {
   return names.length === 0 ? [] : [`${heading}: ${names.map(quoteText).join(', ')}`];
 }
 
+/** Returns the lines that name every row, cell, column and tab that was not read. */
+export function formatOmissions(reading: SheetReading): string[] {
+  return [
+    ...formatRowMessages('Refused rows', reading.refused),
+    ...formatRowMessages('Skipped cells', reading.skipped),
+    ...formatNames('Ignored columns', reading.ignoredColumns),
+    ...formatNames('Ignored tabs, which have no header', reading.ignoredTabs),
+  ];
+}
+
 export function formatSheetReport(reading: SheetReading): string {
   const { cases, refused, skipped } = reading;
   return [
-    ...formatRowMessages('Refused rows', refused),
-    ...formatRowMessages('Skipped cells', skipped),
-    ...formatNames('Ignored columns', reading.ignoredColumns),
-    ...formatNames('Ignored tabs, which have no header', reading.ignoredTabs),
+    ...formatOmissions(reading),
     `Read ${formatCount(cases.length, 'case')}, refused ${formatCount(refused.length, 'row')} and skipped ${formatCount(skipped.length, 'cell')}.`,
   ].join('\n');
 }

@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { SheetError } from './sheet-errors';
 import { findHeaderIndex, HEADER_SEARCH_ROW_COUNT } from './sheet-header';
@@ -17,7 +18,7 @@ function parseRows(text: string, delimiter: string, rowCount: number): Papa.Pars
 
 export function parseDelimited(bytes: Uint8Array): Table {
   // Papa Parse takes one kind of line end, and a file edited on two systems has two.
-  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  const text = legacyHookDecode(bytes, 'utf-8').replace(/\r\n?/g, '\n');
   // Papa Parse detects a delimiter by counting fields, which a title above the header defeats.
   const delimiter = DELIMITERS.find(
     (candidate) => findHeaderIndex(parseRows(text, candidate, HEADER_SEARCH_ROW_COUNT).data) >= 0,

@@ -19,7 +19,7 @@ import type { SheetCase } from './sheet-types';
 const THOUSANDS_PATTERN = /^(\d{3})[,.\s](\d{3})(?:[,.]0+)?$/;
 const CODE_LIKE_PATTERN = /\d{5}/;
 // Narrower than isPlaceholder, since "X" or "Nat" can be someone's reference.
-const EMPTY_REFERENCE_PATTERN = /^(?:[-–—?]+|#?n\/a|none|null|unknown|tb[acd])$/i;
+const EMPTY_REFERENCE_PATTERN = /^(?:[-–—?\ufffd]+|#?n\/a|none|null|unknown|tb[acd])$/i;
 
 /** Returns the first readable value of `cells`. If there is none, `reportCell` gets the cause. */
 function readFirstValue<T>(

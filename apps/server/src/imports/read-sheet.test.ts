@@ -235,3 +235,36 @@ describe('readSheet refused files', () => {
     await expect(readContent(createContent(), { name })).rejects.toThrow(cause);
   });
 });
+
+describe('readSheet encodings', () => {
+  it('reads the UTF-16 of Excel\'s "Unicode text"', async () => {
+    const content = Buffer.from('\ufeffstream\tlodged\r\nTRT\t6/2/25\r\n', 'utf16le');
+    expect((await readContent(content)).cases).toMatchObject([{ milestones: [LODGED] }]);
+  });
+
+  it('reads a Windows-1252 row with an accented name and an en dash', async () => {
+    const content = Buffer.from(
+      'name,ref,stream,lodged,granted\nZo\xeb,\x96,TRT,6/2/25,\x96',
+      'latin1',
+    );
+    expect((await readContent(content)).cases).toMatchObject([
+      { reference: null, milestones: [LODGED] },
+    ]);
+  });
+
+  it('names the encoding when it makes a cell unreadable', async () => {
+    const { refused } = await readContent(Buffer.from('stream,lodged\nTRT,6/2/25\xa0', 'latin1'));
+    expect(refused[0].message).toContain('not UTF-8');
+  });
+});
+
+describe('readSheet symbols', () => {
+  it.each(['########', '🎉'])('refuses a row whose grant is %j', async (granted) => {
+    expect(await readCells({ granted })).toMatchObject({ cases: [], refused: [{ row: 2 }] });
+  });
+
+  it('ignores an accent in an occupation title', async () => {
+    const { cases } = await readCells({ occupation: 'Café or Restaurant Manager' });
+    expect(cases[0].occupationCode).toBe('141111');
+  });
+});

@@ -11,6 +11,8 @@ import type { RowLocation, SheetOptions } from './sheet-types';
 const SERIAL_DATE_EPOCH = '1899-12-30';
 const SERIAL_DATE_PATTERN = /^[3-6]\d{4}(?:\.\d+)?$/;
 const MONTH_FIRST_TITLE_PATTERN = /\bmm?[/.-]dd?[/.-]yy/i;
+const REPLACEMENT_CHARACTER = '\ufffd';
+const ENCODING_ADVICE = 'It is not UTF-8 text: save the sheet as "CSV UTF-8" or xlsx.';
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 export interface Cell {
@@ -38,7 +40,9 @@ function formatColumnLetters(index: number): string {
 
 export function describeCell({ location }: RowContext, { column, text }: Cell): string {
   const address = `${formatColumnLetters(column.index)}${location.row}`;
-  return `Cell ${address} (${column.title.replace(/[\s\p{Cc}]+/gu, ' ')}) is ${quoteText(text)}.`;
+  const title = column.title.replace(/[\s\p{Cc}]+/gu, ' ');
+  const description = `Cell ${address} (${title}) is ${quoteText(text)}.`;
+  return text.includes(REPLACEMENT_CHARACTER) ? `${description} ${ENCODING_ADVICE}` : description;
 }
 
 /** Returns the non-empty cells of the columns that hold `field`. */
