@@ -48,6 +48,8 @@ export async function startDevServer(
   await server.register(fastifyHttpProxy, {
     upstream: bundlerUrl,
     websocket: true,
+    // The server has its own JSON parser, and Fastify refuses a second one.
+    proxyPayloads: false,
     preHandler(_request, reply, done) {
       // The bundler's hot reload evaluates code, which the production policy forbids.
       reply.raw.removeHeader('content-security-policy');
