@@ -13,6 +13,7 @@ export function runExpo(
   spawn(`npm run -s start --workspace ${workspace} -- --port ${port}`, {
     shell: true,
     stdio: 'inherit',
-    env: { ...process.env, ...environment, NODE_OPTIONS },
+    // The lockfile pins the versions, and Expo's check of them fails without the internet.
+    env: { ...process.env, ...environment, NODE_OPTIONS, EXPO_NO_DEPENDENCY_VALIDATION: '1' },
   }).on('exit', (exitCode) => process.exit(exitCode ?? 0));
 }

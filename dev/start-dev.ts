@@ -31,7 +31,7 @@ async function startDevelopment(): Promise<void> {
 
   const { EXPO_PUBLIC_API_URL = `http://${findLanAddress()}:${PORT}` } = process.env;
   console.log(`
-Browser:    ${PUBLIC_URL} (the first load takes a minute to bundle)
+Browser:    ${PUBLIC_URL} (not port ${BUNDLER_PORT}, which has no API; the first load takes a minute)
 Phone:      scan Expo's QR code with Expo Go; the phone must reach ${EXPO_PUBLIC_API_URL}
 Applicant:  sign in with any e-mail address; its code is printed here
 Moderator:  sign in as ${MODERATOR_EMAIL}

@@ -14,9 +14,21 @@ export async function shareText(text: string): Promise<'shared' | 'copied'> {
   return 'shared';
 }
 
-export async function shareFile({ name, mimeType, content }: TextFile): Promise<void> {
+async function writeCacheFile({ name, content }: TextFile): Promise<File> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   await file.write(content);
-  await shareAsync(file.uri, { mimeType });
+  return file;
+}
+
+export async function shareFile(textFile: TextFile): Promise<void> {
+  const file = await writeCacheFile(textFile);
+  await shareAsync(file.uri, { mimeType: textFile.mimeType });
+}
+
+/** Opens the file in the app that handles its type. Calendars do not appear in share sheets. */
+export async function openFile(textFile: TextFile): Promise<void> {
+  const file = await writeCacheFile(textFile);
+  const options = { mimeType: textFile.mimeType };
+  await ((await file.canPreview(options)) ? file.preview(options) : shareAsync(file.uri, options));
 }

@@ -22,3 +22,5 @@ export const shareFile: typeof native.shareFile = ({ name, mimeType, content }) 
   setTimeout(() => URL.revokeObjectURL(anchor.href), DOWNLOAD_URL_LIFETIME_MS);
   return Promise.resolve();
 };
+
+export const openFile: typeof native.openFile = shareFile;

@@ -1,13 +1,21 @@
-import { get, update } from 'idb-keyval';
+import { createStore, get, promisifyRequest } from 'idb-keyval';
 import type * as native from './storage';
 
+const runTransaction = createStore('keyval-store', 'keyval');
 const updateChannel = new BroadcastChannel('storage-updates');
 
 // IndexedDB has transactions; with localStorage, one tab's write could overwrite another's.
 export const deviceStorage: typeof native.deviceStorage = {
-  get: async (key) => (await get<string | null>(key)) ?? null,
+  get: async (key) => (await get<string>(key, runTransaction)) ?? null,
   async update(key, transform) {
-    await update<string | null>(key, (value) => transform(value ?? null));
+    // The library's update() cannot delete, and a key can contain a user id.
+    await runTransaction('readwrite', async (store) => {
+      const stored = await promisifyRequest(store.get(key) as IDBRequest<string | undefined>);
+      const value = transform(stored ?? null);
+      if (value === null) store.delete(key);
+      else store.put(value, key);
+      await promisifyRequest(store.transaction);
+    });
     updateChannel.postMessage(key);
   },
   subscribe(key, listener) {

@@ -10,7 +10,7 @@ import { formatDate } from '@visa-timeline/core/dates/format-date';
 import { formatCount } from '@visa-timeline/core/text/format-count';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
-import { shareFile } from '../../../platform/share';
+import { openFile } from '../../../platform/share';
 import { useAction } from '../../../state/use-action';
 import { IconButton } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
@@ -32,12 +32,12 @@ function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
     : `${formatCount(-dayCount, 'day')} ago`;
 }
 
-function shareCalendarEvent({ milestoneId, kind, date }: WatchedDate): Promise<void> {
+function openCalendarEvent({ milestoneId, kind, date }: WatchedDate): Promise<void> {
   const content = formatCalendarEvent(
     { id: milestoneId, title: `186 visa: ${TITLES[kind]}`, date },
     new Date().toISOString(),
   );
-  return shareFile({ name: `visa-${date}.ics`, mimeType: 'text/calendar', content });
+  return openFile({ name: `visa-${date}.ics`, mimeType: 'text/calendar', content });
 }
 
 export function DatesToWatch({
@@ -47,9 +47,10 @@ export function DatesToWatch({
   milestones: readonly Milestone[];
   today: CalendarDate;
 }): ReactNode {
-  const calendarExport = useAction(shareCalendarEvent);
+  const calendarExport = useAction(openCalendarEvent);
   const dates = listDatesToWatch(milestones);
   if (dates.length === 0) return null;
+  const firstDefaultReply = dates.find(({ kind }) => kind === 'default_reply');
   return (
     <ListSection>
       {dates.map((watched) => (
@@ -67,17 +68,19 @@ export function DatesToWatch({
             <Caption>
               {formatDate(watched.date)} · {formatRelativeDate(watched.date, today)}
             </Caption>
-            {watched.kind === 'default_reply' && (
+            {watched === firstDefaultReply && (
               <Caption>
                 {DEFAULT_REPLY_DAYS} days from the request. Your letter has the actual date.
               </Caption>
             )}
           </Column>
-          <IconButton
-            icon={CalendarPlus}
-            label={`Add to calendar: ${TITLES[watched.kind]}`}
-            onPress={() => calendarExport.mutate(watched)}
-          />
+          {watched.date >= today && (
+            <IconButton
+              icon={CalendarPlus}
+              label={`Add to calendar: ${TITLES[watched.kind]}`}
+              onPress={() => calendarExport.mutate(watched)}
+            />
+          )}
         </Row>
       ))}
     </ListSection>
