@@ -9,10 +9,10 @@ import {
 import { createExpiredCodeError, createWrongCodeError } from '@visa-timeline/core/api/auth-errors';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/connection';
+import { deleteRateLimits } from '../http/rate-limiter';
 import { buildEmailChangeMessage } from '../mail/email-change-message';
 import { buildSignInMessage } from '../mail/sign-in-message';
 import { computeHmac } from './hashing';
-import { deleteRateLimits } from './rate-limit-store';
 import { sendWithinLimits } from './send-limits';
 
 const MAX_TRY_COUNT = 5;

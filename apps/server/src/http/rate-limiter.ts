@@ -1,9 +1,11 @@
 import { ApiError } from '@visa-timeline/core/api/errors';
 import { formatCount } from '@visa-timeline/core/text/format-count';
 import { memoize } from 'es-toolkit';
+import { sql } from 'kysely';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { computeHmac } from '../auth/hashing';
+import type { Database } from '../db/connection';
 
 export interface RateLimit {
   name: string;
@@ -11,9 +13,12 @@ export interface RateLimit {
   windowSeconds: number;
 }
 
+/** A counter belongs to a limit and its `subjects`: user ids, e-mail or network addresses. */
 export interface RateLimiter {
-  /** Counts one use of `limit` by `key`. Rejects with a `RateLimitError` past the limit. */
-  consume: (limit: RateLimit, key: string) => Promise<void>;
+  /** Counts one use. Rejects with a `RateLimitError` past the limit. */
+  consume: (limit: RateLimit, ...subjects: string[]) => Promise<void>;
+  /** Reverses one `consume`. */
+  refund: (limit: RateLimit, ...subjects: string[]) => Promise<void>;
 }
 
 export class RateLimitError extends ApiError {
@@ -48,14 +53,32 @@ export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
         duration: windowSeconds,
       }),
   );
+  // Subjects identify people, so only their HMACs are stored.
+  const buildKey = (subjects: string[]): string =>
+    subjects.map((subject) => computeHmac(secret, subject)).join(':');
+
   return {
-    async consume(limit, key) {
+    async consume(limit, ...subjects) {
       try {
-        // Keys contain e-mail and IP addresses, so only their HMAC is stored.
-        await getLimiter(limit).consume(computeHmac(secret, key));
+        await getLimiter(limit).consume(buildKey(subjects));
       } catch (error) {
         throw error instanceof RateLimiterRes ? new RateLimitError(error.msBeforeNext) : error;
       }
     },
+    async refund(limit, ...subjects) {
+      await getLimiter(limit).reward(buildKey(subjects));
+    },
   };
+}
+
+/** Deletes every counter that has `subject` among its subjects. */
+export async function deleteRateLimits(
+  db: Database,
+  secret: string,
+  subject: string,
+): Promise<void> {
+  await db
+    .deleteFrom('rateLimits')
+    .where(sql`strpos(key, ${computeHmac(secret, subject)})`, '>', 0)
+    .execute();
 }

@@ -4,8 +4,8 @@ import type { FastifyBaseLogger } from 'fastify';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { deleteAddressRecords } from '../auth/email-codes';
 import { revokeRefreshTokens } from '../auth/providers/refresh-tokens';
-import { deleteRateLimits } from '../auth/rate-limit-store';
 import type { ServerContext } from '../context';
+import { deleteRateLimits } from '../http/rate-limiter';
 
 export async function deleteUser(
   context: Pick<ServerContext, 'db' | 'settings' | 'providers'>,
