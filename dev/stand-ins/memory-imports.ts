@@ -1,4 +1,5 @@
 import type { ImportSource } from '@visa-timeline/core/api/moderation';
+import { type MatchableCase, matchImports } from '@visa-timeline/core/case/match-imports';
 import { deriveProgress } from '@visa-timeline/core/case/timeline';
 import type { CaseRecord } from '@visa-timeline/core/case/types';
 import { SAMPLE_SOURCE } from '../sample-community/sample-source';
@@ -18,14 +19,12 @@ export function listImportSources(backend: MemoryBackend): ImportSource[] {
   return [{ ...SAMPLE_SOURCE, importedAt, caseCount: records.length, unverifiedCount }];
 }
 
-function getMatchKey({ stream, occupationCode, state, milestones }: CaseRecord): string {
-  return [stream, occupationCode, state, deriveProgress(milestones).visaLodgedAt].join();
+function addProgress(record: CaseRecord): MatchableCase {
+  return { ...record, ...deriveProgress(record.milestones) };
 }
 
-/** Finds exact matches only. The server also matches an import that lacks some of the fields. */
 export function listMatchingImportIds(backend: MemoryBackend, userId: string): string[] {
   const ownCase = backend.findCaseByOwner(userId);
-  return listImportedCases(backend)
-    .filter((record) => ownCase && getMatchKey(record) === getMatchKey(ownCase))
-    .map(({ id }) => id);
+  if (!ownCase) return [];
+  return matchImports(addProgress(ownCase), listImportedCases(backend).map(addProgress));
 }
