@@ -167,6 +167,12 @@ describe('import moderation', () => {
     },
   );
 
+  test('removes every case of a source that spans several batches', async () => {
+    const { sourceId } = await importRows(Array(1001).fill({}));
+    expect(await removeImport(db, { sourceId })).toBe(1001);
+    expect(await listCases()).toEqual([]);
+  });
+
   test("never removes a user's case", async () => {
     const owner = await findOrCreateUser(db, 'owner@example.com');
     const record = buildCase({ ownerId: owner.id });

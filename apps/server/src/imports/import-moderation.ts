@@ -1,18 +1,13 @@
+import type { ImportSource } from '@visa-timeline/core/api/moderation';
 import { type Page, PAGE_SIZE } from '@visa-timeline/core/api/page';
-import type { Timestamp } from '@visa-timeline/core/dates/calendar-date';
-import type { SelectQueryBuilder } from 'kysely';
+import { chunk, compact, sumBy } from 'es-toolkit';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../db/connection';
 import type { Tables } from '../db/tables';
 import { lockImports } from './import-row-store';
 
-export interface ImportSourceSummary {
-  id: string;
-  name: string;
-  /** The time of the latest import. */
-  importedAt: Timestamp;
-  caseCount: number;
-  unverifiedCount: number;
-}
+// One statement for a large source would exceed a request's statement timeout.
+const BATCH_SIZE = 1000;
 
 /** One imported case, or every case of a source. A user's case is never selected. */
 export type ImportTarget = { caseId: string } | { sourceId: string };
@@ -38,7 +33,7 @@ function selectUnverifiedCases(
 }
 
 /** Lists the sources that still have a case, the latest import first. */
-export function listImportSources(db: Database): Promise<ImportSourceSummary[]> {
+export function listImportSources(db: Database): Promise<ImportSource[]> {
   return db
     .selectFrom('importSources')
     .innerJoin('importRows', 'importRows.sourceId', 'importSources.id')
@@ -80,28 +75,36 @@ export async function listUnverifiedCaseIds(
   return { items, next, total: await countUnverifiedCases(db, sourceId) };
 }
 
-/** Returns the number of cases whose `verified` changed. */
+/** Takes the imports' lock, so the batches stay complete until `transaction` ends. */
+async function listCaseIdBatches(transaction: Database, target: ImportTarget): Promise<string[][]> {
+  await lockImports(transaction);
+  const rows = await selectCaseIds(transaction, target).execute();
+  return chunk(compact(rows.map(({ caseId }) => caseId)), BATCH_SIZE);
+}
+
 export async function setImportVerified(
   transaction: Database,
   target: ImportTarget,
   verified: boolean,
-): Promise<number> {
-  await lockImports(transaction);
-  const { numUpdatedRows } = await transaction
-    .updateTable('cases')
-    .set({ verified })
-    .where('id', 'in', selectCaseIds(transaction, target))
-    .where('verified', '!=', verified)
-    .executeTakeFirstOrThrow();
-  return Number(numUpdatedRows);
+): Promise<void> {
+  for (const caseIds of await listCaseIdBatches(transaction, target)) {
+    await transaction
+      .updateTable('cases')
+      .set({ verified })
+      .where('id', '=', sql<string>`any(${caseIds})`)
+      .where('verified', '!=', verified)
+      .execute();
+  }
 }
 
 /** Returns the number of deleted cases. Their row keys stay, so no later import restores them. */
 export async function removeImport(transaction: Database, target: ImportTarget): Promise<number> {
-  await lockImports(transaction);
-  const { numDeletedRows } = await transaction
-    .deleteFrom('cases')
-    .where('id', 'in', selectCaseIds(transaction, target))
-    .executeTakeFirstOrThrow();
-  return Number(numDeletedRows);
+  const batches = await listCaseIdBatches(transaction, target);
+  for (const caseIds of batches) {
+    await transaction
+      .deleteFrom('cases')
+      .where('id', '=', sql<string>`any(${caseIds})`)
+      .execute();
+  }
+  return sumBy(batches, ({ length }) => length);
 }
