@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { LOCAL_SETTINGS } from '../../dev/local-settings';
+import { PRODUCTION_NODE_FLAGS } from '../../dev/production-node-flags';
 
 export const REPOSITORY_ROOT = new URL('../..', import.meta.url);
 
@@ -16,7 +17,7 @@ export async function findFreePort() {
 /** Runs the production entry point. `settings` needs DATABASE_URL, SMTP_URL and PORT. */
 export async function startServerProcess(settings) {
   const PUBLIC_URL = `http://localhost:${settings.PORT}`;
-  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts'], {
+  const child = spawn(process.execPath, [...PRODUCTION_NODE_FLAGS, 'apps/server/src/main.ts'], {
     cwd: REPOSITORY_ROOT,
     env: { ...process.env, ...LOCAL_SETTINGS, PUBLIC_URL, HOST: '127.0.0.1', ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
