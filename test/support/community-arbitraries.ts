@@ -9,8 +9,8 @@ const [RETIRED_CODE, SUCCESSOR_CODE] = Object.entries(retiredCodes).find(([, cod
 /** Draws uniformly. `fc.integer` favours its bounds, which would leave most filters unmatched. */
 const drawInteger = (min, max) => fc.noBias(fc.integer({ min, max }));
 
-export const streamArbitrary = fc.constantFrom('DE', 'DE', 'DE', 'TRT');
-export const occupationArbitrary = fc.constantFrom('261313', RETIRED_CODE, SUCCESSOR_CODE);
+const streamArbitrary = fc.constantFrom('DE', 'DE', 'DE', 'TRT');
+const occupationArbitrary = fc.constantFrom('261313', RETIRED_CODE, SUCCESSOR_CODE);
 /** Includes tomorrow, the edges of the windows, and dates more than 24 months old. */
 export const dateArbitrary = fc
   .oneof(

@@ -4,7 +4,7 @@ import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { getNetworkAddress } from '../auth/network-address';
 import { RateLimitError } from './rate-limiter';
 
-export const MAX_BODY_DEPTH = 10;
+const MAX_BODY_DEPTH = 10;
 
 export const REQUEST_LIMITS = {
   bodyLimit: 256 * 1024,

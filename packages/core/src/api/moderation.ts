@@ -2,8 +2,7 @@ import type { Timestamp } from '../dates/calendar-date';
 import type { CaseSummary } from './cases';
 import type { CommentView } from './comments';
 
-export const QUEUE_KINDS = ['comment', 'timeline', 'claim'] as const;
-export type QueueKind = (typeof QUEUE_KINDS)[number];
+export type QueueKind = QueueItem['kind'];
 
 /** `open` awaits a moderator. `hidden` was hidden by one, and can still be restored. */
 export const QUEUE_STATUSES = ['open', 'hidden'] as const;

@@ -20,7 +20,7 @@ export const OPEN_STAGES = [
 ] as const;
 export type OpenStage = (typeof OPEN_STAGES)[number];
 
-export const OUTCOME_STAGES = ['visa_granted', 'refused', 'withdrawn'] as const;
+const OUTCOME_STAGES = ['visa_granted', 'refused', 'withdrawn'] as const;
 export type OutcomeStage = (typeof OUTCOME_STAGES)[number];
 
 /** The order breaks ties between milestones that share a date. */

@@ -1,4 +1,4 @@
-import type { OptionalAnswer, Stage, State, Stream, Visibility } from './enums';
+import type { OptionalAnswer, Stage, Stream, Visibility } from './enums';
 
 export const NOT_STATED_LABEL = 'Not stated';
 
@@ -10,17 +10,6 @@ export const STREAM_LABELS: Record<Stream, string> = {
 
 /** For chips and cards, where the full name of the TRT stream does not fit. */
 export const SHORT_STREAM_LABELS: Record<Stream, string> = { ...STREAM_LABELS, TRT: 'TRT' };
-
-export const STATE_LABELS: Record<State, string> = {
-  NSW: 'New South Wales',
-  VIC: 'Victoria',
-  QLD: 'Queensland',
-  WA: 'Western Australia',
-  SA: 'South Australia',
-  TAS: 'Tasmania',
-  ACT: 'Australian Capital Territory',
-  NT: 'Northern Territory',
-};
 
 export const STAGE_LABELS: Record<Stage, string> = {
   skills_assessment: 'Skills assessment',

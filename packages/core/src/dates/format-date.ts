@@ -43,7 +43,7 @@ export function formatShortMonth(month: CalendarMonth): string {
 }
 
 /** "3 Apr" */
-export function formatDayAndMonth(date: CalendarDate): string {
+function formatDayAndMonth(date: CalendarDate): string {
   return `${getDayOfMonth(date)} ${formatShortMonthName(date)}`;
 }
 

@@ -38,7 +38,7 @@ export const getOccupationIndex = once(() => {
   );
 });
 
-export function hasOccupationCodeFormat(word: string): boolean {
+function hasOccupationCodeFormat(word: string): boolean {
   return CODE_PATTERN.test(word);
 }
 
