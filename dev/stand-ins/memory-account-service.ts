@@ -31,6 +31,9 @@ export function createMemoryAccountService(
         sync: {
           edits: outcomes.map(({ id, error }) => ({ id, errorCode: error?.code ?? null })),
           deletedIds: [...deletedIds],
+          commentIds: [...backend.community.authorIdByUsedCommentId]
+            .filter(([, authorId]) => authorId === user.id)
+            .map(([commentId]) => commentId),
         },
       };
     },

@@ -67,7 +67,8 @@ export function createMemoryAuthService(
     },
     onSessionChange: (listener) => session.subscribe(listener),
     refreshUser: async () => session.notifyListeners(),
-    async updateUser({ acceptedDisclaimer }) {
+    async updateUser({ displayName, acceptedDisclaimer }) {
+      if (displayName !== undefined) patchUser({ displayName });
       const { acceptedDisclaimerAt } = session.getAccount().user;
       if (acceptedDisclaimer)
         patchUser({ acceptedDisclaimerAt: acceptedDisclaimerAt ?? new Date().toISOString() });

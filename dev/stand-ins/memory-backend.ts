@@ -15,6 +15,8 @@ export interface MemoryAccount {
   editedCaseIds: Set<string>;
   outcomes: EditOutcome[];
   deletedIds: Set<string>;
+  /** The `isTextHidden` of the last deleted case, which the user's next case inherits. */
+  wasTextHidden: boolean;
 }
 
 /** The collections of the stand-in backend. Several devices' services can share one. */
@@ -70,6 +72,7 @@ export class MemoryBackend {
       editedCaseIds: new Set(),
       outcomes: [],
       deletedIds: new Set(),
+      wasTextHidden: false,
     };
     this.accounts.set(id, account);
     return account;

@@ -13,11 +13,13 @@ import { applyEditBatch } from '@visa-timeline/core/case/apply-edit-batch';
 import { createUserCaseRecord } from '@visa-timeline/core/case/case-record';
 import { restoreEditError } from '@visa-timeline/core/case/edit-errors';
 import { drawLabelNumber } from '@visa-timeline/core/case/label-numbers';
+import type { EditableCase } from '@visa-timeline/core/case/types';
 import { toLatestLocalDate, toLocalDate } from '@visa-timeline/core/dates/calendar-date';
 import type { CaseService } from '@visa-timeline/mobile/src/services/case-service';
 import { omit } from 'es-toolkit/object/omit';
 import type { MemoryBackend } from './memory-backend';
 import type { MemorySession } from './memory-session';
+import { deleteOrphanedContent } from './memory-user-content';
 
 export function createMemoryCaseService(
   backend: MemoryBackend,
@@ -45,6 +47,13 @@ export function createMemoryCaseService(
     return isTaken ? allocateLabelNumber() : candidate;
   }
 
+  function insertOwnCase(created: EditableCase): void {
+    const { user, wasTextHidden } = session.getAccount();
+    const record = createUserCaseRecord(created, user.id, allocateLabelNumber());
+    backend.cases.set(record.id, { ...record, isTextHidden: wasTextHidden });
+    if (wasTextHidden) backend.community.insertQueueEntry({ caseId: record.id }, 'open');
+  }
+
   return {
     getOwnCase: async () => findOwnCase(),
     async sendEdits(caseId, request) {
@@ -58,16 +67,15 @@ export function createMemoryCaseService(
       const batch = applyEditBatch(current, edits, {
         caseId,
         deletedIds,
+        isBanned: backend.community.getPostingStatus(userId).isBanned,
         knownOutcomes: outcomes.map(({ error, ...outcome }) =>
           error ? { ...outcome, error: restoreEditError(error.code) } : outcome,
         ),
         today: toLatestLocalDate(now),
         now: now.toISOString(),
       });
-      if (batch.case) {
-        const record = current ?? createUserCaseRecord(batch.case, userId, allocateLabelNumber());
-        backend.cases.set(record.id, { ...record, ...batch.case });
-      }
+      if (current) backend.cases.set(current.id, { ...current, ...batch.case });
+      else if (batch.case) insertOwnCase(batch.case);
       editedCaseIds.add(caseId);
       outcomes.push(...batch.newOutcomes);
       for (const id of batch.removedIds) deletedIds.add(id);
@@ -75,8 +83,11 @@ export function createMemoryCaseService(
     },
     async deleteCase(caseId) {
       if (getCaseIdStatus(caseId) !== 'own') throw createCaseUnavailableError();
+      const account = session.getAccount();
+      account.wasTextHidden = backend.cases.get(caseId)?.isTextHidden ?? account.wasTextHidden;
+      account.deletedIds.add(caseId);
       backend.cases.delete(caseId);
-      session.getAccount().deletedIds.add(caseId);
+      deleteOrphanedContent(backend);
     },
     async listCases(input) {
       const query = parseInput(caseListQuerySchema, input);

@@ -2,6 +2,7 @@ import { canViewCase } from '@visa-timeline/core/access/case-access';
 import {
   type BlockFields,
   type ContentAuthor,
+  createCommentIdConflictError,
   createCommentUnavailableError,
   getCommentAuthor,
   getTextAuthor,
@@ -27,7 +28,7 @@ interface Row {
   createdAt: Timestamp;
 }
 
-export function getTargetId(target: ContentTarget): string {
+function getTargetId(target: ContentTarget): string {
   return 'commentId' in target ? target.commentId : target.caseId;
 }
 
@@ -43,6 +44,7 @@ export class MemoryCommunity {
   bans: (Row & ContentAuthor)[] = [];
   readonly log: (Omit<LogEntry, 'isMine'> & { moderatorId: string })[] = [];
   readonly rulesAcceptedAtByUserId = new Map<string, Timestamp>();
+  readonly authorIdByUsedCommentId = new Map<string, string>();
   private lastSerial = 0;
 
   constructor(private readonly backend: MemoryBackend) {}
@@ -56,6 +58,8 @@ export class MemoryCommunity {
   }
 
   insertComment(comment: NewComment): void {
+    if (this.authorIdByUsedCommentId.has(comment.id)) throw createCommentIdConflictError();
+    this.authorIdByUsedCommentId.set(comment.id, comment.authorId);
     const alias = selectAlias(
       this.aliases.filter(({ caseId }) => caseId === comment.caseId),
       { ...comment, authorCase: this.backend.findCaseByOwner(comment.authorId) },

@@ -44,5 +44,8 @@ export function deleteOrphanedContent({ accounts, cases, community }: MemoryBack
   community.blocks = community.blocks.filter(
     ({ blockerId, blockedId }) => accounts.has(blockerId) && accounts.has(blockedId),
   );
+  for (const [commentId, authorId] of community.authorIdByUsedCommentId) {
+    if (!accounts.has(authorId)) community.authorIdByUsedCommentId.delete(commentId);
+  }
   for (const caseId of threadIds) community.updateCommentCount(caseId);
 }

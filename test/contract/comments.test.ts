@@ -120,4 +120,28 @@ describe.each(COMMUNITY_BACKENDS)('comments $name', ({ startCommunity }) => {
     await community.moderator.reviewCase(authorCase.id, { isTextHidden: true });
     expect(await author.listNames(thread)).toEqual([THREAD_LABEL]);
   });
+
+  test("a comment's id is a conflict whether its timeline is private or deleted", async () => {
+    const { id, body } = await author.postOn(thread);
+    const reuseId = () => author.postComment(authorCase.id, { id, body });
+    const owner = await community.connectOwner(thread);
+    await owner.setVisibility('private');
+    await expect(reuseId()).rejects.toMatchObject({ status: 409 });
+    await owner.deleteCase(thread.id);
+    await expect(reuseId()).rejects.toMatchObject({ status: 409 });
+  });
+
+  test('a late retry does not restore a deleted comment', async () => {
+    const { id, body } = await author.postOn(thread);
+    await author.deleteComment(thread.id, id);
+    await expect(author.postComment(thread.id, { id, body })).rejects.toMatchObject({
+      status: 409,
+    });
+  });
+
+  test('deleting a case deletes the comments on it', async () => {
+    await author.postOn(thread);
+    await (await community.connectOwner(thread)).deleteCase(thread.id);
+    expect((await author.exportUserData()).comments).toEqual([]);
+  });
 });

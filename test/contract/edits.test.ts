@@ -90,4 +90,18 @@ describe.each(BACKENDS)('edits $name', ({ startBackend }) => {
     const request = { userId: otherRecord.ownerId, edits: [buildEdit()] };
     await expect(data.sendEdits(record.id, request)).rejects.toMatchObject({ status: 409 });
   });
+
+  test("the case's own id in `remove` does not block later edits", async () => {
+    await sendEdits([buildEdit({ remove: [record.id] })]);
+    const response = await sendEdits([buildEdit({ details: { visibility: 'private' } })]);
+    expect(response.case.visibility).toBe('private');
+  });
+
+  test('a milestone can be sent back with its read-only fields', async () => {
+    const { milestones } = await data.getOwnCase();
+    const response = await sendEdits([
+      buildEdit({ put: [{ ...milestones[0], date: '2025-03-02' }] }),
+    ]);
+    expect(response.case.visaLodgedAt).toBe('2025-03-02');
+  });
 });

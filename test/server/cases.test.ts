@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { insertCases } from '@visa-timeline/server/cases/case-store';
+import { allocateLabelNumbers } from '@visa-timeline/server/cases/label-allocator';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { buildCase, buildCreateEdit, buildEdit, buildMilestone } from '../support/case-builders';
 import { startTestServer } from '../support/test-server';
@@ -77,4 +78,41 @@ test('the OpenAPI description has the schema of an edit request', async () => {
   const { schema } =
     body.paths['/v1/cases/{id}/edits'].post.requestBody.content['application/json'];
   expect(Object.keys(schema.properties)).toEqual(['userId', 'edits']);
+});
+
+test('one of several accounts that create the same case id at once gets it', async () => {
+  const users = await Promise.all([1, 2, 3].map((index) => api.createUser(`${index}@example.com`)));
+  const responses = await Promise.all(
+    users.map(({ id, token }) =>
+      api.request('POST', `/v1/cases/${CASE_ID}/edits`, {
+        token,
+        body: { userId: id, edits: [buildCreateEdit()] },
+      }),
+    ),
+  );
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 403, 403]);
+});
+
+test("a first save does not wait for an import's label numbers", async () => {
+  const { outcomes } = await api.db.transaction().execute(async (transaction) => {
+    await allocateLabelNumbers(transaction, 'imported', 100);
+    return sendEdit(buildCreateEdit());
+  });
+  expect(outcomes[0].status).toBe('applied');
+});
+
+test('users and imports are never allocated the same label number', async () => {
+  const userNumbers = await allocateLabelNumbers(api.db, 'user', 1000);
+  const importedNumbers = await allocateLabelNumbers(api.db, 'imported', 1000);
+  expect(new Set([...userNumbers, ...importedNumbers]).size).toBe(2000);
+});
+
+test('a request with the JSON content type needs no body', async () => {
+  await sendEdit(buildCreateEdit());
+  const headers = { 'content-type': 'application/json' };
+  const response = await api.request('DELETE', `/v1/cases/${CASE_ID}`, {
+    token: user.token,
+    headers,
+  });
+  expect(response.status).toBe(204);
 });

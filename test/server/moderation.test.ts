@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { exportUserContent } from '@visa-timeline/server/comments/export-user-content';
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { getOwnerEmail } from '../../dev/sample-accounts';
 import { seedCases } from '../../dev/seed-database';
+import { waitUntil } from '../faults/support/cluster';
 import { buildCase } from '../support/case-builders';
 import { startTestServer } from '../support/test-server';
 
@@ -44,6 +46,12 @@ function deleteUser({ id }) {
 
 function selectRows(table) {
   return api.db.selectFrom(table).selectAll().execute();
+}
+
+async function hasWaitingSession() {
+  const query = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return (await query.execute(api.db)).rows.length > 0;
 }
 
 async function getCommentCount() {
@@ -128,4 +136,24 @@ test('a malformed cursor is a 400 on every list', async () => {
     ['x', '-1', '%00', '9'.repeat(30)].map((cursor) => `${path}?cursor=${cursor}`),
   );
   for (const url of urls) expect((await api.request('GET', url, moderator)).status, url).toBe(400);
+});
+
+test("deleting a case does not deadlock with the deletion of a commenter's account", async () => {
+  await postComment(author);
+  let response;
+  await api.db.transaction().execute(async (transaction) => {
+    // These are the locks that an account's deletion holds just before it updates the case's count.
+    await transaction.deleteFrom('users').where('id', '=', randomUUID()).execute();
+    await transaction.selectFrom('comments').select('id').forUpdate().execute();
+    response = api.request('DELETE', `/v1/cases/${records[0].id}`, users[0]);
+    await waitUntil(hasWaitingSession);
+    await transaction.deleteFrom('users').where('id', '=', author.id).execute();
+  });
+  expect((await response).status).toBe(204);
+});
+
+test('past the comment limit, a saved id does not show whether its comment exists', async () => {
+  const { body } = await postComment(author, { path: `/v1/cases/${records[2].id}/comments` });
+  await Promise.all(Array.from({ length: 29 }, () => postComment(author)));
+  expect((await postComment(author, { id: body.id })).status).toBe(429);
 });

@@ -58,6 +58,12 @@ describe('export', () => {
     });
   });
 
+  test('holds a display name that a client has set', async () => {
+    const body = { displayName: ' Wattle ' };
+    await api.request('PATCH', '/v1/users/me', { token: account.token, body });
+    expect((await exportData()).user.displayName).toBe('Wattle');
+  });
+
   test('holds no credential', async () => {
     expect(JSON.stringify(await exportData())).not.toMatch(/token|hmac|attemptId/i);
   });

@@ -4,6 +4,7 @@ import fastifyHelmet from '@fastify/helmet';
 import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { createContext, type ServerDependencies } from './context';
 import { createNotFoundError, handleError } from './http/error-handler';
+import { allowEmptyJsonBody } from './http/json-body';
 import { PrivateLogController } from './http/logging';
 import { registerRoutes } from './http/register-routes';
 import { limitBodyDepth, limitRequestRate, REQUEST_LIMITS } from './http/request-limits';
@@ -33,6 +34,7 @@ export async function createServer(
   await server.register(fastifyCompress, { globalDecompression: false });
   limitRequestRate(server, context.settings.REQUESTS_PER_MINUTE);
   limitBodyDepth(server);
+  allowEmptyJsonBody(server);
   await registerRoutes(server, ROUTES, context);
   registerStatsHooks(server, context);
   scheduleCleanup(server, context);

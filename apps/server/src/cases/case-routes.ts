@@ -7,7 +7,8 @@ import { defineRoute, type Route } from '../http/route';
 import { reviewCase } from '../moderation/review-content';
 import { isImportedCase, removeImportedCase } from '../moderation/review-imports';
 import { getViewableCase } from './case-store';
-import { deleteOwnCase, findOwnCase, submitEdits } from './own-case-service';
+import { deleteOwnCase } from './own-case-lifecycle';
+import { findOwnCase, submitEdits } from './own-case-service';
 
 export const caseRoutes: Route[] = [
   defineRoute({
@@ -63,9 +64,11 @@ export const caseRoutes: Route[] = [
     summary: "Delete the signed-in user's case or, as a moderator, an imported case",
     access: 'user',
     params: caseParamsSchema,
-    handle: async ({ params, viewer }, context) =>
-      viewer.isModerator && (await isImportedCase(context.db, params.id))
-        ? runCommunityWrite(context, viewer, (write) => removeImportedCase(write, params.id))
-        : deleteOwnCase(context.db, viewer, params.id),
+    handle: ({ params, viewer }, context) =>
+      runCommunityWrite(context, viewer, async (write) =>
+        viewer.isModerator && (await isImportedCase(write.transaction, params.id))
+          ? removeImportedCase(write, params.id)
+          : deleteOwnCase(write, params.id),
+      ),
   }),
 ];

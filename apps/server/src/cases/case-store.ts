@@ -4,9 +4,9 @@ import { deriveProgress } from '@visa-timeline/core/case/timeline';
 import type { CaseRecord, EditableCase } from '@visa-timeline/core/case/types';
 import { chunk, pick } from 'es-toolkit';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { insertRows } from '../db/bulk-statements';
 import type { Database } from '../db/connection';
 
-// Keeps each statement below PostgreSQL's limit of 65,535 parameters.
 const INSERT_BATCH_SIZE = 1000;
 
 const EDITABLE_COLUMNS = [
@@ -24,10 +24,14 @@ const EDITABLE_COLUMNS = [
   'lastUpdatedAt',
 ] as const;
 
-/** Returns a query for whole `CaseRecord`s, to which the caller adds conditions. */
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
-export function selectCaseRecords(db: Database) {
-  return db
+type CaseMilestones = Pick<EditableCase, 'id' | 'milestones'>;
+
+async function findCase(
+  db: Database,
+  column: 'id' | 'ownerId',
+  value: string,
+): Promise<CaseRecord | null> {
+  const record = await db
     .selectFrom('cases')
     .selectAll('cases')
     .select((builder) =>
@@ -40,15 +44,9 @@ export function selectCaseRecords(db: Database) {
           .orderBy('stage')
           .orderBy('recordedAt'),
       ).as('milestones'),
-    );
-}
-
-async function findCase(
-  db: Database,
-  column: 'id' | 'ownerId',
-  value: string,
-): Promise<CaseRecord | null> {
-  const record = await selectCaseRecords(db).where(column, '=', value).executeTakeFirst();
+    )
+    .where(column, '=', value)
+    .executeTakeFirst();
   if (!record) return null;
   // PostgreSQL formats a timestamp inside JSON in the session's time zone.
   const milestones = record.milestones.map((milestone) => ({
@@ -73,13 +71,20 @@ export async function getViewableCase(
   return record;
 }
 
-async function insertMilestones(db: Database, cases: readonly EditableCase[]): Promise<void> {
+async function insertMilestones(db: Database, cases: readonly CaseMilestones[]): Promise<void> {
   const rows = cases.flatMap(({ id, milestones }) =>
     milestones.map((milestone) => ({ ...milestone, caseId: id })),
   );
-  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
-    await db.insertInto('milestones').values(batch).execute();
-  }
+  await insertRows(db, 'milestones', rows);
+}
+
+export async function replaceMilestones(
+  transaction: Database,
+  cases: readonly CaseMilestones[],
+): Promise<void> {
+  const caseIds = cases.map(({ id }) => id);
+  await transaction.deleteFrom('milestones').where('caseId', 'in', caseIds).execute();
+  await insertMilestones(transaction, cases);
 }
 
 export async function insertCases(
@@ -87,12 +92,11 @@ export async function insertCases(
   records: readonly CaseRecord[],
 ): Promise<void> {
   for (const batch of chunk(records, INSERT_BATCH_SIZE)) {
-    const rows = batch.map(({ milestones, visibilityWrites, ...columns }) => ({
+    const rows = batch.map(({ milestones, ...columns }) => ({
       ...columns,
       ...deriveProgress(milestones),
-      visibilityWrites: JSON.stringify(visibilityWrites),
     }));
-    await transaction.insertInto('cases').values(rows).execute();
+    await insertRows(transaction, 'cases', rows);
     await insertMilestones(transaction, batch);
   }
 }
@@ -108,6 +112,5 @@ export async function updateCase(transaction: Database, updated: EditableCase): 
     })
     .where('id', '=', updated.id)
     .execute();
-  await transaction.deleteFrom('milestones').where('caseId', '=', updated.id).execute();
-  await insertMilestones(transaction, [updated]);
+  await replaceMilestones(transaction, [updated]);
 }

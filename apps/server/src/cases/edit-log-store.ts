@@ -20,7 +20,7 @@ export async function getCaseIdStatus(
     .executeTakeFirst();
   if (claim) return claim.ownerId === userId ? 'own' : 'foreign';
   // A case that was inserted without an edit leaves only its deleted id.
-  return (await getDeletedIds(db, userId)).has(caseId) ? 'own' : 'unused';
+  return (await findDeletedIds(db, userId, [caseId])).has(caseId) ? 'own' : 'unused';
 }
 
 export async function listOutcomes(
@@ -57,11 +57,17 @@ export async function insertOutcomes(
   await db.insertInto('editOutcomes').values(rows).execute();
 }
 
-export async function getDeletedIds(db: Database, userId: string): Promise<Set<string>> {
+/** Returns those of `ids` that the user has deleted. */
+export async function findDeletedIds(
+  db: Database,
+  userId: string,
+  ids: string[],
+): Promise<Set<string>> {
   const rows = await db
     .selectFrom('deletedIds')
     .select('id')
     .where('userId', '=', userId)
+    .where('id', '=', sql<string>`any(${ids})`)
     .execute();
   return new Set(rows.map(({ id }) => id));
 }

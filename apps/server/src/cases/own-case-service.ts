@@ -7,37 +7,24 @@ import {
   createUserMismatchError,
 } from '@visa-timeline/core/api/errors';
 import { applyEditBatch } from '@visa-timeline/core/case/apply-edit-batch';
-import { createUserCaseRecord } from '@visa-timeline/core/case/case-record';
-import type { EditableCase } from '@visa-timeline/core/case/types';
 import { toLatestLocalDate } from '@visa-timeline/core/dates/calendar-date';
+import { getPostingStatus } from '../comments/posting-status';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/connection';
 import { lockUser } from '../users/user-store';
-import { findCaseByOwner, insertCases, updateCase } from './case-store';
+import { findCaseByOwner, updateCase } from './case-store';
 import {
+  findDeletedIds,
   getCaseIdStatus,
-  getDeletedIds,
   insertDeletedIds,
   insertOutcomes,
   listOutcomes,
 } from './edit-log-store';
-import { allocateLabelNumbers } from './label-allocator';
+import { insertOwnCase } from './own-case-lifecycle';
 
 export async function findOwnCase(db: Database, owner: Viewer): Promise<OwnCase | null> {
   const record = await findCaseByOwner(db, owner.id);
   return record && buildOwnCase(record, owner);
-}
-
-async function insertUserCase(
-  transaction: Database,
-  created: EditableCase,
-  ownerId: string,
-): Promise<void> {
-  const labelNumbers = await allocateLabelNumbers(transaction, 1);
-  const records = labelNumbers.map((labelNumber) =>
-    createUserCaseRecord(created, ownerId, labelNumber),
-  );
-  await insertCases(transaction, records);
 }
 
 export async function submitEdits(
@@ -56,9 +43,11 @@ export async function submitEdits(
 
     const now = getNow();
     const current = await findCaseByOwner(transaction, userId);
+    const milestoneIds = edits.flatMap(({ put = [] }) => put.map(({ id }) => id));
     const batch = applyEditBatch(current, edits, {
       caseId,
-      deletedIds: await getDeletedIds(transaction, userId),
+      deletedIds: await findDeletedIds(transaction, userId, [caseId, ...milestoneIds]),
+      isBanned: (await getPostingStatus(transaction, userId)).isBanned,
       knownOutcomes: await listOutcomes(
         transaction,
         userId,
@@ -68,25 +57,10 @@ export async function submitEdits(
       now: now.toISOString(),
     });
 
-    if (batch.case && !current) await insertUserCase(transaction, batch.case, userId);
+    if (batch.case && !current) await insertOwnCase(transaction, batch.case, userId);
     else if (batch.case && batch.case !== current) await updateCase(transaction, batch.case);
     await insertOutcomes(transaction, userId, caseId, batch.newOutcomes);
     await insertDeletedIds(transaction, userId, batch.removedIds);
     return { outcomes: batch.outcomes, case: await findOwnCase(transaction, owner) };
-  });
-}
-
-/** Idempotent, so that a retry after a lost response succeeds. */
-export async function deleteOwnCase(db: Database, owner: Viewer, caseId: string): Promise<void> {
-  await db.transaction().execute(async (transaction) => {
-    await lockUser(transaction, owner.id);
-    const status = await getCaseIdStatus(transaction, owner.id, caseId);
-    if (status !== 'own') throw createCaseUnavailableError();
-    await transaction
-      .deleteFrom('cases')
-      .where('id', '=', caseId)
-      .where('ownerId', '=', owner.id)
-      .execute();
-    await insertDeletedIds(transaction, owner.id, [caseId]);
   });
 }

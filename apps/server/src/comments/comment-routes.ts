@@ -35,7 +35,8 @@ export const commentRoutes: Route[] = [
     params: caseParamsSchema,
     body: commentInputSchema,
     handle: async ({ viewer, params, body }, context) => {
-      const isRepeated = (await findComment(context.db, body.id)) !== undefined;
+      const stored = await findComment(context.db, body.id);
+      const isRepeated = stored?.authorId === viewer.id && stored.caseId === params.id;
       if (!isRepeated) await context.rateLimiter.consume(COMMENTS_PER_USER, viewer.id);
       return runCommunityWrite(context, viewer, (write) => postComment(write, params.id, body));
     },

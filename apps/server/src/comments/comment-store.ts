@@ -36,9 +36,14 @@ async function findOrCreateAlias(
 /** The caller must hold the lock on the comment's case. */
 export async function insertComment(transaction: Database, comment: NewComment): Promise<void> {
   await transaction
-    .insertInto('comments')
-    .values({ ...comment, aliasId: await findOrCreateAlias(transaction, comment) })
+    .insertInto('usedCommentIds')
+    .values({ id: comment.id, authorId: comment.authorId })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => createCommentIdConflictError());
+  const aliasId = await findOrCreateAlias(transaction, comment);
+  await transaction
+    .insertInto('comments')
+    .values({ ...comment, aliasId })
+    .execute();
 }

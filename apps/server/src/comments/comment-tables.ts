@@ -18,6 +18,8 @@ interface CommentsTable extends Omit<CommentRecord, 'serial' | 'hidden'> {
 export interface CommentTables {
   commentAliases: CommentAlias;
   comments: CommentsTable;
+  /** A row outlives its comment, so a conflict does not show whether that comment still exists. */
+  usedCommentIds: Pick<CommentRecord, 'id' | 'authorId'>;
   rulesAcceptances: { userId: string; acceptedAt: Timestamp };
   blocks: BlockFields & { id: Generated<string>; createdAt: Timestamp };
   /** A view. */

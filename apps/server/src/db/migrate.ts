@@ -6,6 +6,8 @@ import * as imports from './migrations/003-imports';
 import * as publishedTimes from './migrations/004-published-times';
 import * as comments from './migrations/005-comments';
 import * as identities from './migrations/006-identities';
+import * as importMatching from './migrations/007-import-matching';
+import * as deletedContent from './migrations/008-deleted-content';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -14,6 +16,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-published-times': publishedTimes,
   '005-comments': comments,
   '006-identities': identities,
+  '007-import-matching': importMatching,
+  '008-deleted-content': deletedContent,
 };
 
 /** Safe to run from several processes at once: Kysely holds an advisory lock while it migrates. */

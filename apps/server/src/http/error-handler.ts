@@ -4,7 +4,10 @@ import { createDatabaseUnavailableError, isDatabaseUnavailable } from '../db/dat
 import { RateLimitError } from './rate-limiter';
 
 export function createNotFoundError(): ApiError {
-  return new ApiError(404, { code: 'not_found', message: 'No route has this method and path.' });
+  return new ApiError(404, {
+    code: 'not_found',
+    message: 'No route has this method and path. GET /v1/openapi.json lists the routes.',
+  });
 }
 
 function toApiError(error: FastifyError | ApiError): ApiError {

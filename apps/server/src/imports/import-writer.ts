@@ -1,14 +1,10 @@
-import { randomUUID } from 'node:crypto';
+import { deriveProgress } from '@visa-timeline/core/case/timeline';
 import { chunk, zip } from 'es-toolkit';
+import { insertCases, replaceMilestones } from '../cases/case-store';
 import { allocateLabelNumbers } from '../cases/label-allocator';
+import { insertRows, updateById } from '../db/bulk-statements';
 import type { Database } from '../db/connection';
-import { insertRows, updateById } from './bulk-statements';
-import {
-  buildCaseColumns,
-  buildMilestoneRows,
-  deriveActivity,
-  NEW_CASE_COLUMNS,
-} from './imported-case';
+import { buildImportedRecord, buildSheetFields, deriveActivity } from './imported-case';
 import type { RowKeys } from './row-keys';
 import type { SheetCase } from './sheet-types';
 
@@ -49,17 +45,16 @@ async function writeRefreshed(db: Database, updates: RowUpdate[]): Promise<void>
 }
 
 async function writeChanged(db: Database, updates: RowUpdate[]): Promise<void> {
-  const cases = updates.map(({ caseId, incoming: { sheetCase } }) => ({
+  const cases = updates.map(({ caseId, incoming }) => ({
     id: caseId,
-    ...buildCaseColumns(sheetCase),
+    ...buildSheetFields(incoming.sheetCase),
   }));
-  const milestones = updates.flatMap(({ caseId, incoming }) =>
-    buildMilestoneRows(caseId, incoming.sheetCase),
-  );
-  const caseIds = cases.map(({ id }) => id);
-  await updateById(db, 'cases', cases);
-  await db.deleteFrom('milestones').where('caseId', 'in', caseIds).execute();
-  await insertRows(db, 'milestones', milestones);
+  const rows = cases.map(({ milestones, ...columns }) => ({
+    ...columns,
+    ...deriveProgress(milestones),
+  }));
+  await updateById(db, 'cases', rows);
+  await replaceMilestones(db, cases);
   await updateRowKeys(db, updates);
 }
 
@@ -68,29 +63,18 @@ async function writeAdded(
   sourceId: string,
   labelledRows: [IncomingRow, number][],
 ): Promise<void> {
-  const additions = labelledRows.map(([{ sheetCase, ...keys }, labelNumber]) => {
-    const caseId = randomUUID();
-    return {
-      caseRow: { id: caseId, labelNumber, ...NEW_CASE_COLUMNS, ...buildCaseColumns(sheetCase) },
-      milestoneRows: buildMilestoneRows(caseId, sheetCase),
-      importRow: { sourceId, caseId, ...keys },
-    };
-  });
-  await insertRows(
-    db,
-    'cases',
-    additions.map(({ caseRow }) => caseRow),
-  );
-  await insertRows(
-    db,
-    'milestones',
-    additions.flatMap(({ milestoneRows }) => milestoneRows),
-  );
-  await insertRows(
-    db,
-    'importRows',
-    additions.map(({ importRow }) => importRow),
-  );
+  const additions = labelledRows.map(([{ sheetCase, ...keys }, labelNumber]) => ({
+    record: buildImportedRecord(sheetCase, labelNumber),
+    keys,
+  }));
+  const records = additions.map(({ record }) => record);
+  const importRows = additions.map(({ record, keys }) => ({
+    sourceId,
+    caseId: record.id,
+    ...keys,
+  }));
+  await insertCases(db, records);
+  await insertRows(db, 'importRows', importRows);
 }
 
 export async function writeImport(
@@ -110,8 +94,6 @@ export async function writeImport(
   }
   await writeBatches(refreshed, (batch) => writeRefreshed(transaction, batch));
   await writeBatches(changed, (batch) => writeChanged(transaction, batch));
-  // Additions go last, because the lock on label numbers delays every user's new case.
-  if (added.length === 0) return;
-  const labelNumbers = await allocateLabelNumbers(transaction, added.length);
+  const labelNumbers = await allocateLabelNumbers(transaction, 'imported', added.length);
   await writeBatches(zip(added, labelNumbers), (batch) => writeAdded(transaction, sourceId, batch));
 }

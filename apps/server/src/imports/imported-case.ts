@@ -1,27 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { OPTIONAL_ANSWERS } from '@visa-timeline/core/case/enums';
-import { deriveProgress } from '@visa-timeline/core/case/timeline';
 import type { CaseRecord } from '@visa-timeline/core/case/types';
 import type { CalendarDate, Timestamp } from '@visa-timeline/core/dates/calendar-date';
 import { pick } from 'es-toolkit';
-import type { Insertable } from 'kysely';
-import type { Tables } from '../db/tables';
-import type { SheetCase } from './sheet-types';
+import type { ImportedContent, SheetCase } from './sheet-types';
 
-/** The columns that a later import leaves alone. */
-export const NEW_CASE_COLUMNS = {
-  source: 'imported',
-  visibility: 'anonymous',
-  visibilityWrites: [],
-  isTextHidden: false,
-  commentCount: 0,
-  revision: 1,
-} satisfies Partial<CaseRecord>;
-
-type SheetColumns = Omit<
-  Insertable<Tables['cases']>,
-  keyof typeof NEW_CASE_COLUMNS | 'id' | 'labelNumber'
->;
+type SheetFields = Pick<CaseRecord, keyof ImportedContent | keyof CaseActivity | 'verified'>;
 
 export type CaseActivity = Pick<CaseRecord, 'createdAt' | 'lastUpdatedAt' | 'isActivityKnown'>;
 
@@ -41,24 +25,35 @@ export function deriveActivity({ milestones, created, updated }: SheetCase): Cas
   };
 }
 
-export function buildCaseColumns(sheetCase: SheetCase): SheetColumns {
+/** Returns the fields that a later import of a changed row overwrites. */
+export function buildSheetFields(sheetCase: SheetCase): SheetFields {
   return {
     verified: false,
     ...pick(sheetCase, ['stream', 'occupationCode', 'state', ...OPTIONAL_ANSWERS]),
-    ...deriveProgress(sheetCase.milestones),
     ...deriveActivity(sheetCase),
+    milestones: sheetCase.milestones.map(({ stage, date }) => ({
+      id: randomUUID(),
+      stage,
+      date,
+      note: null,
+      dueDate: null,
+      recordedAt: toTimestamp(date),
+    })),
   };
 }
 
-export function buildMilestoneRows(
-  caseId: string,
-  { milestones }: SheetCase,
-): Insertable<Tables['milestones']>[] {
-  return milestones.map(({ stage, date }) => ({
+export function buildImportedRecord(sheetCase: SheetCase, labelNumber: number): CaseRecord {
+  return {
     id: randomUUID(),
-    caseId,
-    stage,
-    date,
-    recordedAt: toTimestamp(date),
-  }));
+    ownerId: null,
+    labelNumber,
+    source: 'imported',
+    visibility: 'anonymous',
+    visibilityWrites: [],
+    nickname: null,
+    isTextHidden: false,
+    commentCount: 0,
+    revision: 1,
+    ...buildSheetFields(sheetCase),
+  };
 }

@@ -4,7 +4,6 @@ import type {
   UserDataExport,
 } from '@visa-timeline/core/api/user-data-export';
 import type { User } from '@visa-timeline/core/api/users';
-import { getDeletedIds } from '../cases/edit-log-store';
 import { findOwnCase } from '../cases/own-case-service';
 import { exportUserContent } from '../comments/export-user-content';
 import type { Database } from '../db/connection';
@@ -37,13 +36,24 @@ async function exportSignInRecords(db: Database, { id, email }: User): Promise<S
 }
 
 async function exportSyncRecords(db: Database, userId: string): Promise<SyncRecords> {
+  const deleted = await db
+    .selectFrom('deletedIds')
+    .select('id')
+    .where('userId', '=', userId)
+    .execute();
+  const comments = await db
+    .selectFrom('usedCommentIds')
+    .select('id')
+    .where('authorId', '=', userId)
+    .execute();
   return {
     edits: await db
       .selectFrom('editOutcomes')
       .select(['editId as id', 'errorCode'])
       .where('userId', '=', userId)
       .execute(),
-    deletedIds: [...(await getDeletedIds(db, userId))],
+    deletedIds: deleted.map(({ id }) => id),
+    commentIds: comments.map(({ id }) => id),
   };
 }
 

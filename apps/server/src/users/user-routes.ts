@@ -7,7 +7,7 @@ import { defineRoute, type Route } from '../http/route';
 import { changeEmail } from './change-email';
 import { deleteUser } from './delete-user';
 import { exportUserData } from './export-user-data';
-import { getUser, recordDisclaimerAcceptance } from './user-store';
+import { getUser, updateUser } from './user-store';
 
 export const userRoutes: Route[] = [
   defineRoute({
@@ -23,11 +23,8 @@ export const userRoutes: Route[] = [
     summary: 'Update the signed-in user',
     access: 'user',
     body: userPatchSchema,
-    handle: async ({ viewer, body }, { db, getNow }) => {
-      if (body.acceptedDisclaimer)
-        await recordDisclaimerAcceptance(db, viewer.id, getNow().toISOString());
-      return getUser(db, viewer.id);
-    },
+    handle: ({ viewer, body }, { db, getNow }) =>
+      updateUser(db, viewer.id, body, getNow().toISOString()),
   }),
   defineRoute({
     method: 'GET',

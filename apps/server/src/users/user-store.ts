@@ -1,5 +1,5 @@
 import { createUnauthenticatedError } from '@visa-timeline/core/api/errors';
-import type { User } from '@visa-timeline/core/api/users';
+import type { User, UserPatch } from '@visa-timeline/core/api/users';
 import type { Timestamp } from '@visa-timeline/core/dates/calendar-date';
 import type { Database } from '../db/connection';
 
@@ -43,15 +43,19 @@ export function findOrCreateUser(db: Database, email: string | null): Promise<Us
   );
 }
 
-export async function recordDisclaimerAcceptance(
+export async function updateUser(
   db: Database,
   userId: string,
+  { displayName, acceptedDisclaimer }: UserPatch,
   now: Timestamp,
-): Promise<void> {
-  await db
-    .updateTable('users')
-    .set({ acceptedDisclaimerAt: now })
-    .where('id', '=', userId)
-    .where('acceptedDisclaimerAt', 'is', null)
-    .execute();
+): Promise<User> {
+  const query = db.updateTable('users').where('id', '=', userId);
+  if (displayName !== undefined) await query.set({ displayName }).execute();
+  if (acceptedDisclaimer) {
+    await query
+      .set({ acceptedDisclaimerAt: now })
+      .where('acceptedDisclaimerAt', 'is', null)
+      .execute();
+  }
+  return getUser(db, userId);
 }

@@ -7,6 +7,8 @@ export interface UserTables {
     email: string | null;
     displayName: string | null;
     isModerator: Generated<boolean>;
+    /** The `isTextHidden` of the last deleted case, which the user's next case inherits. */
+    wasTextHidden: Generated<boolean>;
     acceptedDisclaimerAt: Timestamp | null;
     createdAt: Generated<Timestamp>;
   };

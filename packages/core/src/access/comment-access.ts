@@ -57,7 +57,7 @@ export function assertCanPost(status: PostingStatus, isBlockedByOwner: boolean):
   }
   if (isBlockedByOwner) throw createForbiddenError("You can't comment on this timeline.");
   if (status.acceptedRulesAt === null) {
-    const message = 'Accept the community rules before your first comment.';
+    const message = 'Accept the community rules first, with PUT /v1/users/me/rules-acceptance.';
     throw new ApiError(403, { code: 'rules_not_accepted', message });
   }
 }

@@ -11,10 +11,12 @@ export interface SignInRecords {
   pendingCodes: { email: string; expiresAt: Timestamp }[];
 }
 
-/** What the backend keeps to apply each offline edit exactly once. */
+/** What the backend keeps to apply each edit and comment exactly once. */
 export interface SyncRecords {
   edits: { id: string; errorCode: string | null }[];
   deletedIds: string[];
+  /** Includes the ids of deleted comments. */
+  commentIds: string[];
 }
 
 export interface UserDataExport extends UserContent {

@@ -5,6 +5,7 @@ import {
   CASE_DELETED_ERROR,
   CASE_EXISTS_ERROR,
   MILESTONE_DELETED_ERROR,
+  PUBLISHING_BANNED_ERROR,
   VISIBILITY_CONFLICT_ERROR,
 } from './edit-errors';
 import { findEditError } from './edit-validation';
@@ -17,6 +18,8 @@ export interface EditContext {
   caseId: string;
   /** The ids of the cases and milestones that the account has deleted. */
   deletedIds: ReadonlySet<string>;
+  /** True if a moderator has stopped the account from posting. Only a backend knows it. */
+  isBanned?: boolean;
   /** The latest date that a milestone may have. */
   today: CalendarDate;
   now: Timestamp;
@@ -47,6 +50,14 @@ function findConflictError(
   return isWidening && hasConcurrentWrite ? VISIBILITY_CONFLICT_ERROR : null;
 }
 
+/** True if `merged` shows other users a nickname or a note that `current` does not. */
+function hasNewPublicText(current: EditableCase, merged: EditableCase): boolean {
+  if (merged.visibility !== 'public') return false;
+  if (current.visibility !== 'public' || current.nickname !== merged.nickname) return true;
+  const currentNotes = current.milestones.map(({ note }) => note);
+  return merged.milestones.some(({ note }) => note !== null && !currentNotes.includes(note));
+}
+
 /**
  * Returns the part of `edit` that applies even if the rest is refused: a visibility that is no
  * wider than the current one. An equal one counts, because it blocks an older widening.
@@ -64,7 +75,8 @@ function updateCase(current: EditableCase, edit: CaseEdit, context: EditContext)
   const merged = mergeEdit(current, edit, context.now);
   const error =
     findConflictError(current, edit, context.deletedIds) ??
-    findEditError(merged, edit, context.today);
+    findEditError(merged, edit, context.today) ??
+    (context.isBanned && hasNewPublicText(current, merged) ? PUBLISHING_BANNED_ERROR : null);
   if (!error) return { case: merged, error: null };
   const privacyEdit = extractPrivacyEdit(current.visibility, edit);
   return { case: privacyEdit ? mergeEdit(current, privacyEdit, context.now) : current, error };
@@ -87,10 +99,13 @@ export function applyEdit(
   edit: CaseEdit,
   context: EditContext,
 ): EditResult {
-  if (context.deletedIds.has(context.caseId)) return { case: current, error: CASE_DELETED_ERROR };
+  const isCurrentCase = current?.id === context.caseId;
+  if (!isCurrentCase && context.deletedIds.has(context.caseId)) {
+    return { case: current, error: CASE_DELETED_ERROR };
+  }
   if (edit.create) {
     return current ? { case: current, error: CASE_EXISTS_ERROR } : createCase(edit, context);
   }
-  if (current?.id !== context.caseId) return { case: current, error: CASE_DELETED_ERROR };
+  if (!isCurrentCase) return { case: current, error: CASE_DELETED_ERROR };
   return updateCase(current, edit, context);
 }

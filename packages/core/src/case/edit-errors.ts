@@ -17,12 +17,18 @@ export const VISIBILITY_CONFLICT_ERROR: ErrorDetail = {
   field: 'visibility',
   message: 'Who can see your case was changed on another device, so it was not shared more widely.',
 };
+export const PUBLISHING_BANNED_ERROR: ErrorDetail = {
+  code: 'posting_banned',
+  message:
+    "A moderator has stopped your account from posting, so you can't publish a nickname or notes.",
+};
 
 const FIXED_ERRORS = [
   CASE_EXISTS_ERROR,
   CASE_DELETED_ERROR,
   MILESTONE_DELETED_ERROR,
   VISIBILITY_CONFLICT_ERROR,
+  PUBLISHING_BANNED_ERROR,
   { code: 'future_date', field: 'date', message: 'A date in this change is in the future.' },
 ];
 

@@ -1,7 +1,7 @@
 import { mapKeys, memoize, snakeCase } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
-import type { Database } from '../db/connection';
-import type { Tables } from '../db/tables';
+import type { Database } from './connection';
+import type { Tables } from './tables';
 
 /** Passes `rows` as one JSON parameter, which PostgreSQL casts to the column types of `table`. */
 function toRecordSet(table: keyof Tables, rows: object[]): RawBuilder<unknown> {
@@ -23,6 +23,7 @@ export async function updateById(db: Database, table: keyof Tables, rows: object
 
 /** Cheaper to build than a parameter for each value. All of `rows` have the same fields. */
 export async function insertRows(db: Database, table: keyof Tables, rows: object[]): Promise<void> {
+  if (rows.length === 0) return;
   const columns = sql.join(Object.keys(rows[0] ?? {}).map((column) => sql.ref(column)));
   await sql`
     insert into ${sql.table(table)} (${columns}) select ${columns} from ${toRecordSet(table, rows)}
