@@ -24,4 +24,6 @@ seedMemoryContent(backend, simulateContent([...backend.cases.values()], new Date
 backend.findOrCreateAccount(MODERATOR_EMAIL).user.isModerator = true;
 const services = { ...createMemoryServices(backend, showCode), storage: createMemoryStorage() };
 
+services.auth.onSessionChange(() => toast.dismiss());
+
 registerRootComponent(createApp(require.context('../../apps/mobile/src/app'), services));
