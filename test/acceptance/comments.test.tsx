@@ -14,6 +14,8 @@ import {
   renderApp,
 } from './support/render-app';
 
+const HIDDEN_TEXT_FIELDS = { visibility: 'public', nickname: 'saltbush', isTextHidden: true };
+
 const record = buildCase();
 const THREAD_URL = `/timeline/${record.id}`;
 let backend;
@@ -103,7 +105,7 @@ test('My Timeline counts a comment as new until it is read', async () => {
 });
 
 test('an owner is told that their text is hidden', async () => {
-  await renderOwnCase({ visibility: 'public', nickname: 'saltbush', isTextHidden: true });
+  await renderOwnCase(HIDDEN_TEXT_FIELDS);
   await expectText(/^Your nickname and notes are hidden/);
 });
 
@@ -120,4 +122,15 @@ test('"Not mine" dismisses a matching import', async () => {
   await renderOwnCase({}, '/', [buildCase({ source: 'imported' })]);
   await pressControl('Not mine');
   expect(screen.queryByText('This is mine')).toBeNull();
+});
+
+test('My Timeline does not report a hidden nickname as shared', async () => {
+  await renderOwnCase({ ...HIDDEN_TEXT_FIELDS, labelNumber: 4821 });
+  await expectText(/^Shared as Applicant #4821/);
+});
+
+test('the visibility preview omits a hidden nickname', async () => {
+  await renderOwnCase({ ...HIDDEN_TEXT_FIELDS, labelNumber: 4821 }, '/visibility');
+  await pressControl('Preview');
+  await expectText('Applicant #4821');
 });

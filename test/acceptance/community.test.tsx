@@ -70,3 +70,9 @@ test('Timeline Detail compares days from lodgement with the own case', async () 
   );
   expect(await screen.findByLabelText('Health checks: Theirs 10, Yours 18')).toBeOnTheScreen();
 });
+
+test('an empty filtered list leads to all timelines', async () => {
+  await renderCommunity([buildCase()], '/timelines?state=TAS');
+  await pressControl('See all timelines');
+  await expectText('1 timeline · Recently updated');
+});

@@ -207,3 +207,11 @@ test('an unreadable record shows a notice until it is dismissed', async () => {
   await pressControl('Dismiss');
   await waitFor(() => expect(screen.queryByText(/couldn't be read/)).toBeNull());
 });
+
+test('starting a new application says that it needs a connection', async () => {
+  const dates = { visa_lodged: '2025-03-01', refused: '2026-01-10' };
+  await renderApp((await createOwnerDevice({ dates })).device);
+  await pressControl('Start a new application');
+  await setAirplaneMode(true);
+  await expectText("You're offline. Starting again needs a connection.");
+});

@@ -83,3 +83,27 @@ test('a paste asks for a missing day', async () => {
     await screen.findByRole('button', { name: /^Health checks.*12 Aug 2025/ }),
   ).toBeOnTheScreen();
 });
+
+test('pasted text survives closing its sheet', async () => {
+  await renderOwnCase({}, '/case');
+  await pressControl('Paste my timeline');
+  await enterText('Your forum signature or note', 'Medicals 12/8/25');
+  await pressControl('Close');
+  await pressControl('Paste my timeline');
+  expect(await screen.findByDisplayValue('Medicals 12/8/25')).toBeOnTheScreen();
+});
+
+test('a refusal gets sympathy and no celebration', async () => {
+  await renderOwnCase();
+  await addMilestone('Refused', '1/12/25');
+  await expectText(/^We're sorry/);
+  expect(screen.queryByTestId('confetti', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a past date to watch has no calendar button', async () => {
+  await renderOwnCase({
+    dates: { visa_lodged: '2025-03-01', further_info_requested: getDateDaysAgo(30) },
+  });
+  await expectText(/· 2 days ago$/);
+  expect(screen.queryByRole('button', { name: /^Add to calendar/ })).toBeNull();
+});

@@ -6,12 +6,9 @@ import type {
 import { atom } from 'jotai';
 import { atomWithAccountReset } from './session';
 
-export type AnalyticsTab = 'overview' | 'place-in-line';
-
 /** What someone without a visa lodgement of their own enters in Place In Line. */
 export type Scenario = Pick<PlaceInLineQuery, 'stream' | 'occupation' | 'visaLodgedAt'>;
 
-export const analyticsTabAtom = atom<AnalyticsTab>('overview');
 export const isActiveOnlyAtom = atom(false);
 
 // A field that these two lack defaults to that of the user's case.

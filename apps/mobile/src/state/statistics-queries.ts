@@ -12,6 +12,7 @@ import { useAccountKey } from './query-client';
 import { useRemoteData } from './remote-data';
 import { useServices } from './services-context';
 import { useToday } from './today';
+import { usePreviousData } from './use-previous-data';
 
 export function useOverview(
   params: OverviewParams,
@@ -20,18 +21,16 @@ export function useOverview(
   const { data } = useServices();
   const today = useToday();
   const queryKey = useAccountKey('overview', params, period);
-  return useRemoteData(
-    useQuery({ queryKey, queryFn: () => data.getOverview(params, { period, today }) }),
-  );
+  const result = useQuery({ queryKey, queryFn: () => data.getOverview(params, { period, today }) });
+  return usePreviousData(useRemoteData(result));
 }
 
 export function usePlaceInLine(query: PlaceInLineQuery): RemoteData<PlaceInLine> {
   const { data } = useServices();
   const today = useToday();
   const queryKey = useAccountKey('place-in-line', query);
-  return useRemoteData(
-    useQuery({ queryKey, queryFn: () => data.getPlaceInLine({ ...query, today }) }),
-  );
+  const result = useQuery({ queryKey, queryFn: () => data.getPlaceInLine({ ...query, today }) });
+  return usePreviousData(useRemoteData(result));
 }
 
 export function useTrackRecord(): RemoteData<TrackRecord | null> {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Action } from './banner';
 import { TextButton } from './button';
 import { Row } from './layout';
@@ -12,10 +13,20 @@ export interface RowAction extends Action {
 /** The small actions at the foot of a card. */
 export function ActionRow({ actions }: { actions: readonly RowAction[] }): ReactNode {
   return (
-    <Row wrap gap="md" style={{ rowGap: 0, marginBottom: -SPACING.sm }}>
+    <Row wrap gap="none" style={styles.row}>
       {actions.map(({ isDestructive, ...action }) => (
-        <TextButton key={action.label} {...action} color={isDestructive ? 'danger' : 'accent'} />
+        <TextButton
+          key={action.label}
+          {...action}
+          color={isDestructive ? 'danger' : 'accent'}
+          style={styles.button}
+        />
       ))}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -SPACING.sm, marginBottom: -SPACING.sm },
+  button: { paddingHorizontal: SPACING.sm },
+});

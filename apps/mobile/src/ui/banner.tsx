@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextButton } from './button';
 import { Icon } from './icon';
-import { Column, Row } from './layout';
+import { Column, Row, SplitRow } from './layout';
 import { Caption } from './text';
 import { RADIUS, SPACING, type Tone, TONES, useColors } from './theme';
 
@@ -28,19 +28,22 @@ export function Banner({ message, tone = 'neutral', icon = Info, action }: Banne
       style={[styles.banner, { backgroundColor: useColors()[background] }]}
     >
       <Icon icon={icon} color={foreground} size={18} />
-      <Caption color={foreground} style={styles.message}>
-        {message}
-      </Caption>
-      {action && (
-        <Column>
-          <TextButton {...action} color={tone === 'neutral' ? 'accent' : foreground} />
-        </Column>
-      )}
+      <SplitRow fill>
+        <Caption color={foreground} style={styles.message}>
+          {message}
+        </Caption>
+        {action && (
+          <Column>
+            <TextButton {...action} color={tone === 'neutral' ? 'accent' : foreground} />
+          </Column>
+        )}
+      </SplitRow>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.control },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  // The basis moves the action to its own line when large text leaves the message too narrow.
+  message: { flexGrow: 1, flexBasis: '65%', paddingVertical: SPACING.md },
 });

@@ -67,10 +67,11 @@ export function IconButton({
 export function TextButton({
   label,
   color = 'accent',
+  style,
   ...props
-}: ActionProps & { color?: ColorName }): ReactNode {
+}: ActionProps & Pick<ButtonProps, 'style'> & { color?: ColorName }): ReactNode {
   return (
-    <Touchable {...props} role="button" style={styles.textButton}>
+    <Touchable {...props} role="button" style={[styles.textButton, style]}>
       <Text variant="captionStrong" color={color}>
         {label}
       </Text>

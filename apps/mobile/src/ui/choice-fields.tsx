@@ -89,9 +89,14 @@ export function RadioList<T>({ label, options, value, onChange }: ChoiceProps<T>
   );
 }
 
-export function RadioField<T>({ hint, error, ...props }: ChoiceProps<T> & FieldProps): ReactNode {
+export function RadioField<T>({
+  hint,
+  error,
+  focusRef,
+  ...props
+}: ChoiceProps<T> & FieldProps): ReactNode {
   return (
-    <Field label={props.label} hint={hint} error={error}>
+    <Field label={props.label} hint={hint} error={error} focusRef={focusRef}>
       <RadioList {...props} />
     </Field>
   );

@@ -3,6 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from './layout';
 import { Caption, Text } from './text';
 
+// Three columns of larger text do not fit a small phone.
+const MAX_FONT_SCALE = 1.4;
+
 interface ComparisonTableProps {
   caption?: string;
   /** The last column is highlighted. */
@@ -15,13 +18,15 @@ export function ComparisonTable({ caption, columns, rows }: ComparisonTableProps
   const lastIndex = columns.length - 1;
   return (
     <Column gap="sm">
-      <Row align="flex-end">
-        <Caption style={styles.label}>{caption}</Caption>
+      <Row gap="xs" align="flex-end">
+        <Caption maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
+          {caption}
+        </Caption>
         {columns.map((column, index) => (
           <Caption
             key={column}
             color={index === lastIndex ? 'accent' : 'muted'}
-            maxFontSizeMultiplier={1.15}
+            maxFontSizeMultiplier={1.1}
             style={styles.value}
           >
             {column}
@@ -31,17 +36,20 @@ export function ComparisonTable({ caption, columns, rows }: ComparisonTableProps
       {rows.map(({ label, values }, rowIndex) => (
         <Row
           key={rowIndex}
+          gap="xs"
           accessible
           role="group"
           aria-label={`${label}: ${columns.map((column, index) => `${column} ${values[index] ?? 'none'}`).join(', ')}`}
         >
-          <Text style={styles.label}>{label}</Text>
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
+            {label}
+          </Text>
           {values.map((value, index) => (
             <Text
               key={index}
               variant="bodyStrong"
               color={index === lastIndex ? 'accent' : 'text'}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.value}
             >
               {value ?? '–'}
@@ -55,5 +63,5 @@ export function ComparisonTable({ caption, columns, rows }: ComparisonTableProps
 
 const styles = StyleSheet.create({
   label: { flex: 1 },
-  value: { width: '22%', flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  value: { width: '24%', flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

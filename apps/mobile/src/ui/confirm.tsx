@@ -1,4 +1,5 @@
-import { createContext, type ReactNode, use, useState } from 'react';
+import { usePathname } from 'expo-router';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -24,6 +25,10 @@ export function useConfirm(): (confirmation: Confirmation) => void {
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  const pathname = usePathname();
+
+  // The browser's Back button can close the screen that asked.
+  useEffect(() => () => setConfirmation(null), [pathname]);
 
   function closeSheet(): void {
     setConfirmation(null);

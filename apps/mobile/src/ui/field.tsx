@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
-import { Column } from './layout';
+import { type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
+import { type HostInstance, View, type ViewStyle } from 'react-native';
+import { ScrollToViewContext } from './scroll-area';
 import { Caption, Text } from './text';
 import { CONTROL_HEIGHT, RADIUS, useColors } from './theme';
 
@@ -8,6 +8,8 @@ export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
+  /** Lets a form scroll to a field that has no text input to focus. */
+  focusRef?: Ref<{ focus: () => void }>;
 }
 
 /** The outline that text fields and select fields share. */
@@ -31,10 +33,16 @@ export function Field({
   label,
   hint,
   error,
+  focusRef,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  const viewRef = useRef<HostInstance>(null);
+  const scrollToView = use(ScrollToViewContext);
+  useImperativeHandle(focusRef, () => ({
+    focus: () => viewRef.current && scrollToView?.(viewRef.current),
+  }));
   return (
-    <Column style={{ gap: 6 }}>
+    <View ref={viewRef} collapsable={false} style={{ gap: 6 }}>
       <Text variant="bodyStrong">{label}</Text>
       {children}
       {error ? (
@@ -43,6 +51,6 @@ export function Field({
         </Caption>
       ) : null}
       {hint && !error ? <Caption>{hint}</Caption> : null}
-    </Column>
+    </View>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from 'react-hook-form';
 
 interface ChoiceBinding<Value> {
+  focusRef: RefCallBack;
   value: Value;
   onChange: (value: Value) => void;
   error: string | undefined;
@@ -29,7 +30,8 @@ export function useChoiceBinding<Values extends FieldValues, Name extends Path<V
   rules?: UseControllerProps<Values, Name>['rules'],
 ): ChoiceBinding<PathValue<Values, Name>> {
   const { field, fieldState } = useController({ control, name, rules });
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+  const { ref, value, onChange } = field;
+  return { focusRef: ref, value, onChange, error: fieldState.error?.message };
 }
 
 /** Returns the props that connect a text or date field to a react-hook-form field. */

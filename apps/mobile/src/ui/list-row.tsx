@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Card } from './card';
 import { Icon } from './icon';
 import { Column, Divider, Row } from './layout';
-import { Caption, Heading, Text } from './text';
+import { Section, type SectionProps } from './section';
+import { Caption, Text } from './text';
 import { SPACING, type Tone, TONES } from './theme';
 import { Touchable } from './touchable';
 
@@ -17,6 +18,7 @@ interface ListRowProps {
   /** Colours the icon and the label. */
   tone?: Tone;
   role?: 'button' | 'link';
+  isExpanded?: boolean;
   onPress: () => void;
 }
 
@@ -27,11 +29,12 @@ export function ListRow({
   trailingIcon = ChevronRight,
   tone,
   role = 'button',
+  isExpanded,
   onPress,
 }: ListRowProps): ReactNode {
   const color = tone && TONES[tone].foreground;
   return (
-    <Touchable role={role} onPress={onPress} style={styles.row}>
+    <Touchable role={role} aria-expanded={isExpanded} onPress={onPress} style={styles.row}>
       <Row gap="md">
         {icon && <Icon icon={icon} color={color} />}
         <Column fill>
@@ -40,27 +43,16 @@ export function ListRow({
           </Text>
           {description ? <Caption>{description}</Caption> : null}
         </Column>
-        {trailingIcon && <Icon icon={trailingIcon} color={icon ? 'muted' : 'accent'} />}
+        {trailingIcon && <Icon icon={trailingIcon} color="muted" />}
       </Row>
     </Touchable>
   );
 }
 
 /** A card of rows with dividers between them. */
-export function ListSection({
-  title,
-  children,
-}: {
-  title?: string;
-  children: ReactNode;
-}): ReactNode {
+export function ListSection({ title, children }: SectionProps): ReactNode {
   return (
-    <Column gap="sm">
-      {title ? (
-        <Heading variant="captionStrong" color="muted">
-          {title}
-        </Heading>
-      ) : null}
+    <Section title={title}>
       <Card gap="none" style={styles.card}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={index}>
@@ -69,7 +61,7 @@ export function ListSection({
           </Fragment>
         ))}
       </Card>
-    </Column>
+    </Section>
   );
 }
 

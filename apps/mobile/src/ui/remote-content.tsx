@@ -28,6 +28,7 @@ export interface RemoteData<T> {
 
 interface RemoteContentProps<T> {
   remote: RemoteData<T>;
+  skeletonRowCount?: number;
   children: (data: T) => ReactNode;
 }
 
@@ -37,11 +38,15 @@ function formatDateAndTime(instant: Date): string {
 }
 
 /** Renders the loading, error and offline states around data from the backend. */
-export function RemoteContent<T>({ remote, children }: RemoteContentProps<T>): ReactNode {
+export function RemoteContent<T>({
+  remote,
+  skeletonRowCount,
+  children,
+}: RemoteContentProps<T>): ReactNode {
   const { data, fetchedAt, cacheReason, errorMessage, refresh } = remote;
   const retryAction = { label: 'Retry', onPress: () => void refresh() };
   if (data === undefined) {
-    if (errorMessage === null) return <Skeleton />;
+    if (errorMessage === null) return <Skeleton rowCount={skeletonRowCount} />;
     return (
       <EmptyState
         icon={CloudOff}

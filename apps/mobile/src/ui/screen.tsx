@@ -1,10 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ComponentProps, createContext, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { BrowserPage } from './browser-page';
 import { IconButton } from './button';
 import { Column, Divider, Row } from './layout';
 import { goBack } from './navigation';
+import { ScreenFooter } from './screen-footer';
+import { ScrollArea, type ScrollAreaProps } from './scroll-area';
 import { Heading, Text } from './text';
 import { CONTENT_COLUMN_STYLE, SPACING, type SpacingName, useColors } from './theme';
 import { usePullToRefresh } from './use-pull-to-refresh';
@@ -25,7 +28,7 @@ interface ScreenFrameProps {
 interface ScreenProps extends ScreenFrameProps {
   gap?: SpacingName;
   onRefresh?: () => Promise<unknown>;
-  scrollProps?: ComponentProps<typeof ScrollView>;
+  scrollProps?: ScrollAreaProps;
 }
 
 function Notice(): ReactNode {
@@ -33,7 +36,13 @@ function Notice(): ReactNode {
   const backgroundColor = useColors().neutralSoft;
   if (notice === null) return null;
   return (
-    <Text variant="micro" color="muted" align="center" style={[styles.notice, { backgroundColor }]}>
+    <Text
+      variant="micro"
+      color="muted"
+      align="center"
+      maxFontSizeMultiplier={1.3}
+      style={[styles.notice, { backgroundColor }]}
+    >
       {notice}
     </Text>
   );
@@ -55,6 +64,7 @@ export function ScreenFrame({
         edges={kind === 'tab' ? ['top', 'left', 'right'] : undefined}
         style={styles.fill}
       >
+        {title !== undefined && <BrowserPage title={title} />}
         <Notice />
         {kind !== 'plain' && (
           <Row gap="none" style={[styles.header, kind === 'tab' && styles.tabHeader]}>
@@ -74,9 +84,7 @@ export function ScreenFrame({
         {footer ? (
           <>
             {kind === 'stack' && <Divider />}
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
+            <ScreenFooter>{footer}</ScreenFooter>
           </>
         ) : null}
       </SafeAreaView>
@@ -94,15 +102,14 @@ export function Screen({
   const refreshProps = usePullToRefresh(onRefresh);
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView
+      <ScrollArea
         {...scrollProps}
-        keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       >
         <Column gap={gap} style={styles.content}>
           {children}
         </Column>
-      </ScrollView>
+      </ScrollArea>
     </ScreenFrame>
   );
 }
@@ -118,5 +125,4 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.xl,
   },
-  footer: { ...CONTENT_COLUMN_STYLE, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -36,7 +36,12 @@ export function SegmentedControl<T>({
             style={styles.segment}
           >
             <View style={[styles.thumb, isSelected && { backgroundColor: colors.surface }]}>
-              <Text variant="captionStrong" color={isSelected ? 'text' : 'muted'} align="center">
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'text' : 'muted'}
+                align="center"
+                maxFontSizeMultiplier={1.6}
+              >
                 {option.label}
               </Text>
             </View>

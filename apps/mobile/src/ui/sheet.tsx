@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
+import { ScrollArea } from './scroll-area';
 import { Heading } from './text';
 import { CONTENT_COLUMN_STYLE, RADIUS, SPACING, useColors } from './theme';
 
@@ -16,10 +17,15 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** True once the enclosing sheet has finished opening. */
+export const IsSheetShownContext = createContext(false);
+
 /** A modal bottom sheet, open while mounted. iOS shows a second sheet only inside the first. */
 export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const [isShown, setIsShown] = useState(false);
+  const content = <IsSheetShownContext value={isShown}>{children}</IsSheetShownContext>;
   return (
     <Modal
       transparent
@@ -27,6 +33,7 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -55,16 +62,16 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
             <IconButton icon={X} label="Close" onPress={onClose} />
           </Row>
           {isFullHeight ? (
-            children
+            content
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled">
+            <ScrollArea>
               <Column gap="lg" style={styles.content}>
-                {children}
+                {content}
               </Column>
-            </ScrollView>
+            </ScrollArea>
           )}
           {footer ? (
-            <Column gap="sm" style={styles.content}>
+            <Column gap="sm" style={styles.footer}>
               {footer}
             </Column>
           ) : null}
@@ -90,4 +97,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   content: { padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { padding: SPACING.lg, paddingTop: SPACING.sm },
 });

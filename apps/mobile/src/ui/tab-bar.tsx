@@ -49,7 +49,7 @@ export function TabBar({
               style={styles.tab}
             >
               <Icon icon={icon} color={color} size={23} />
-              <Text variant="microStrong" color={color} align="center" maxFontSizeMultiplier={1.15}>
+              <Text variant="microStrong" color={color} align="center" maxFontSizeMultiplier={1.1}>
                 {title}
               </Text>
             </Touchable>

@@ -4,7 +4,8 @@ import { Field, type FieldProps, useControlStyle } from './field';
 import { CONTROL_HEIGHT, SPACING, useColors } from './theme';
 import { TEXT_STYLES } from './typography';
 
-export interface TextFieldProps extends FieldProps, ComponentProps<typeof TextInput> {
+export interface TextFieldProps
+  extends Omit<FieldProps, 'focusRef'>, ComponentProps<typeof TextInput> {
   /** An icon button inside the trailing edge. */
   accessory?: ReactNode;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type ColorName, useColors } from './theme';
-import { TEXT_STYLES, type TextVariant } from './typography';
+import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from './typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,10 +19,11 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         TEXT_STYLES[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, maxWidth: '100%' },
         style,
       ]}
     />

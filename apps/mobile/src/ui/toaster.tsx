@@ -2,13 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster as SonnerToaster } from 'sonner-native';
 import { Icon } from './icon';
 import { CONTENT_COLUMN_STYLE, SPACING, useColors } from './theme';
 import { TEXT_STYLES } from './typography';
+import { useToastOffset } from './use-toast-offset';
 
 const ICONS = {
   success: <Icon icon={CircleCheck} color="onHero" />,
@@ -19,16 +19,13 @@ const ICONS = {
 // Reanimated cannot run the default, custom animation on the web.
 const ANIMATION = { enter: FadeIn, exit: FadeOut };
 
-// Clears the tab bar and a screen's footer.
-const BOTTOM_OFFSET = 80;
-
 export function Toaster(): ReactNode {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
-  return (
+  const offset = useToastOffset();
+  const toaster = (
     <SonnerToaster
       position="bottom-center"
-      offset={insets.bottom + BOTTOM_OFFSET}
+      offset={offset}
       visibleToasts={2}
       icons={ICONS}
       animation={ANIMATION}
@@ -43,6 +40,8 @@ export function Toaster(): ReactNode {
       }}
     />
   );
+  // A browser announces a toast only if it enters a live region that already exists.
+  return Platform.OS === 'web' ? <View aria-live="polite">{toaster}</View> : toaster;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import {
+  type KeyDownEvent,
+  Platform,
   Pressable,
   type PressableProps,
   type Role,
@@ -7,7 +9,9 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { MIN_TARGET_SIZE } from './theme';
+import { MIN_TARGET_SIZE, RADIUS } from './theme';
+
+const SELECTION_ROLES: Role[] = ['checkbox', 'radio', 'switch', 'tab'];
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   role: Role;
@@ -17,9 +21,19 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 /** The base of every control: it has a role, a thumb-sized target and pressed feedback. */
 export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
+  // react-native-web handles Space for the button role only.
+  const needsSpaceHandler = Platform.OS === 'web' && SELECTION_ROLES.includes(props.role);
+
+  function pressOnSpace(event: KeyDownEvent): void {
+    if (event.nativeEvent.key !== ' ') return;
+    event.preventDefault();
+    if (!event.nativeEvent.repeat && !props.disabled) onPress();
+  }
+
   return (
     <Pressable
       {...props}
+      onKeyDown={needsSpaceHandler ? pressOnSpace : undefined}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />
@@ -27,6 +41,13 @@ export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    // These two shape the browser's focus ring.
+    borderRadius: RADIUS.control,
+    outlineOffset: 2,
+  },
   dimmed: { opacity: 0.6 },
 });

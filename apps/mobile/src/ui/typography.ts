@@ -31,6 +31,13 @@ export const TEXT_STYLES = {
 };
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** Large variants scale less than body text, so that a long word still fits on a small phone. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  title: 1.5,
+  headline: 1.6,
+};
+
 /** A browser swaps a font in when it arrives; a phone must have it before the first layout. */
 export function useAreFontsReady(): boolean {
   const [isLoaded, error] = useFonts(FONTS);

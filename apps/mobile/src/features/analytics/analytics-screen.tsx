@@ -1,6 +1,5 @@
-import { useAtom } from 'jotai';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { type AnalyticsTab, analyticsTabAtom } from '../../state/analytics-filters';
 import { useIsRecordLoading, useMyCase } from '../../state/my-case';
 import { useRefetchActiveQueries } from '../../state/query-client';
 import type { Option } from '../../ui/choice-fields';
@@ -10,13 +9,15 @@ import { Skeleton } from '../../ui/skeleton';
 import { OverviewTab } from './overview/overview-tab';
 import { PlaceInLineTab } from './place-in-line/place-in-line-tab';
 
+type AnalyticsTab = 'overview' | 'place-in-line';
+
 const TAB_OPTIONS: Option<AnalyticsTab>[] = [
   { value: 'overview', label: 'Overview' },
   { value: 'place-in-line', label: 'Place In Line' },
 ];
 
 export function AnalyticsScreen(): ReactNode {
-  const [tab, setTab] = useAtom(analyticsTabAtom);
+  const tab = useLocalSearchParams().tab === 'place-in-line' ? 'place-in-line' : 'overview';
   const myCase = useMyCase() ?? null;
   // The case sets each tab's defaults, so a request made before it is read would be wasted.
   const isRecordLoading = useIsRecordLoading();
@@ -24,7 +25,12 @@ export function AnalyticsScreen(): ReactNode {
   const TabContent = tab === 'overview' ? OverviewTab : PlaceInLineTab;
   return (
     <Screen kind="tab" title="Analytics" onRefresh={refetchQueries}>
-      <SegmentedControl label="Analytics" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+      <SegmentedControl
+        label="Analytics"
+        options={TAB_OPTIONS}
+        value={tab}
+        onChange={(value) => router.setParams({ tab: value })}
+      />
       {isRecordLoading ? <Skeleton /> : <TabContent myCase={myCase} />}
     </Screen>
   );

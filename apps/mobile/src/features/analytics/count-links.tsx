@@ -8,8 +8,10 @@ import type { ReactNode } from 'react';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
-import type { ColorName } from '../../ui/theme';
+import { type ColorName, MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+
+const CHEVRON_SIZE = 16;
 
 export function openTimelines({ filter }: CaseCount): void {
   router.push(`/timelines${formatQueryString(filter)}`);
@@ -19,32 +21,58 @@ export function formatMonthRange({ month, includesEarlier }: MonthCount): string
   return `${formatShortMonth(month)}${includesEarlier ? ' or earlier' : ''}`;
 }
 
-interface CountRowProps {
+interface CountLinkProps {
   label: string;
-  cases: CaseCount;
-  leading?: ReactNode;
+  cases?: CaseCount;
   onOpen?: () => void;
+  children: ReactNode;
 }
 
-/** A count that leads to the timelines behind it. */
-export function CountRow({ label, cases, leading, onOpen }: CountRowProps): ReactNode {
-  function handlePress(): void {
-    onOpen?.();
-    openTimelines(cases);
+/** Leads to the timelines behind `cases`. With none to list, it is plain text. */
+function CountLink({ label, cases, onOpen, children }: CountLinkProps): ReactNode {
+  if (!cases?.count) {
+    return (
+      <Column accessible role="group" aria-label={label}>
+        {children}
+      </Column>
+    );
   }
   return (
     <Touchable
       role="button"
-      aria-label={`${label}: ${formatNumber(cases.count)}`}
-      onPress={handlePress}
+      aria-label={label}
+      onPress={() => {
+        onOpen?.();
+        openTimelines(cases);
+      }}
     >
-      <Row>
-        {leading}
-        <Text style={{ flex: 1 }}>{label}</Text>
-        <Text variant="bodyStrong">{formatNumber(cases.count)}</Text>
-        <Icon icon={ChevronRight} color="muted" size={16} />
-      </Row>
+      {children}
     </Touchable>
+  );
+}
+
+interface CountRowProps extends Omit<CountLinkProps, 'children'> {
+  cases: CaseCount;
+  leading?: ReactNode;
+}
+
+export function CountRow({ label, cases, leading, onOpen }: CountRowProps): ReactNode {
+  const color = cases.count > 0 ? 'text' : 'muted';
+  return (
+    <CountLink label={`${label}: ${formatNumber(cases.count)}`} cases={cases} onOpen={onOpen}>
+      <Row style={{ minHeight: MIN_TARGET_SIZE, paddingVertical: SPACING.sm }}>
+        {leading}
+        <Text color={color} style={{ flex: 1 }}>
+          {label}
+        </Text>
+        <Text variant="bodyStrong" color={color}>
+          {formatNumber(cases.count)}
+        </Text>
+        <Column style={{ width: CHEVRON_SIZE }}>
+          {cases.count > 0 && <Icon icon={ChevronRight} color="muted" size={CHEVRON_SIZE} />}
+        </Column>
+      </Row>
+    </CountLink>
   );
 }
 
@@ -57,9 +85,8 @@ interface FigureProps {
 }
 
 export function Figure({ value, label, color, cases }: FigureProps): ReactNode {
-  const accessibleName = `${value} ${label}`;
-  const content = (
-    <>
+  return (
+    <CountLink label={`${value} ${label}`} cases={cases}>
       <Text variant="headline" color={color}>
         {value}
       </Text>
@@ -67,17 +94,6 @@ export function Figure({ value, label, color, cases }: FigureProps): ReactNode {
         <Caption>{label}</Caption>
         {cases && <Icon icon={ChevronRight} color="muted" size={14} />}
       </Row>
-    </>
-  );
-  if (!cases)
-    return (
-      <Column accessible role="group" aria-label={accessibleName}>
-        {content}
-      </Column>
-    );
-  return (
-    <Touchable role="button" aria-label={accessibleName} onPress={() => openTimelines(cases)}>
-      {content}
-    </Touchable>
+    </CountLink>
   );
 }

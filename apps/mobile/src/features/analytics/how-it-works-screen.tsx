@@ -66,7 +66,7 @@ export function HowItWorksScreen(): ReactNode {
   const remote = useTrackRecord();
   return (
     <Screen title="How it works" gap="xl" onRefresh={remote.refresh}>
-      <RemoteContent remote={remote}>
+      <RemoteContent remote={remote} skeletonRowCount={1}>
         {(trackRecord) => (
           <Card>
             <Heading>Its track record here</Heading>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { CaseFilter } from '@visa-timeline/core/api/case-list';
 import type { CaseSummary } from '@visa-timeline/core/api/cases';
 import { formatQueryString } from '@visa-timeline/core/api/query-string';
@@ -6,8 +5,8 @@ import { formatCount } from '@visa-timeline/core/text/format-count';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import {
   type CaseList as CaseListData,
   type CaseListState,
@@ -25,15 +24,29 @@ import { CONTENT_COLUMN_STYLE, SPACING } from '../../ui/theme';
 import { usePullToRefresh } from '../../ui/use-pull-to-refresh';
 import { describeFilter, describeOrder } from './describe-filter';
 
-function ListSummary({ list, filter }: { list: CaseListData; filter: CaseFilter }): ReactNode {
+interface CaseListProps {
+  filter: CaseFilter;
+  onClearFilter: () => void;
+}
+
+function ListSummary({
+  list,
+  filter,
+  onClearFilter,
+}: CaseListProps & { list: CaseListData }): ReactNode {
   if (list.total === 0) {
     return describeFilter(filter).length > 0 ? (
-      <EmptyState icon={SearchX} title="No timelines match; loosen a filter." />
+      <EmptyState
+        icon={SearchX}
+        title="No timelines match; loosen a filter."
+        action={{ label: 'See all timelines', onPress: onClearFilter }}
+      />
     ) : (
       <EmptyState
         icon={Users}
         title="No timelines yet"
         message="Shared timelines appear here. Yours can be the first."
+        action={{ label: 'Go to My Timeline', onPress: () => router.navigate('/') }}
       />
     );
   }
@@ -63,37 +76,37 @@ function NextPageStatus({ list }: { list: CaseListState }): ReactNode {
   );
 }
 
-export function CaseList({ filter }: { filter: CaseFilter }): ReactNode {
-  const list = useCaseList(filter);
-  const today = useToday();
-  const refreshProps = usePullToRefresh(list.refresh);
-  const renderItem = useCallback(
-    ({ item }: { item: CaseSummary }) => (
-      <View style={styles.row}>
-        <CaseSummaryCard
-          summary={item}
-          today={today}
-          onPress={() => router.push(`/timeline/${item.id}`)}
-        />
-      </View>
-    ),
-    [today],
-  );
+const CaseRow = memo(function CaseRow({ summary }: { summary: CaseSummary }) {
   return (
-    <FlashList
+    <View style={styles.row}>
+      <CaseSummaryCard
+        summary={summary}
+        today={useToday()}
+        onPress={() => router.push(`/timeline/${summary.id}`)}
+      />
+    </View>
+  );
+});
+
+/** Rows are not recycled, because that would shuffle the order in which a keyboard reaches them. */
+export function CaseList({ filter, onClearFilter }: CaseListProps): ReactNode {
+  const list = useCaseList(filter);
+  const refreshProps = usePullToRefresh(list.refresh);
+  return (
+    <FlatList
       // A new filter starts at the top.
       key={formatQueryString(filter)}
       {...refreshProps}
       data={list.data?.items}
       keyExtractor={({ id }) => id}
-      renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item }) => <CaseRow summary={item} />}
+      windowSize={5}
       onEndReached={list.loadNextPage}
       onEndReachedThreshold={1.5}
       ListHeaderComponent={
         <Column gap="md" style={styles.row}>
           <RemoteContent remote={list}>
-            {(data) => <ListSummary list={data} filter={filter} />}
+            {(data) => <ListSummary list={data} filter={filter} onClearFilter={onClearFilter} />}
           </RemoteContent>
         </Column>
       }

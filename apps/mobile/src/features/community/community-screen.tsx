@@ -75,7 +75,10 @@ export function CommunityScreen(): ReactNode {
           )}
         </ChipRow>
       </CaseListToolbar>
-      <CaseList filter={isSimilar ? similarFilter : chosenFilter} />
+      <CaseList
+        filter={isSimilar ? similarFilter : chosenFilter}
+        onClearFilter={() => setCommunityFilter({})}
+      />
       {isSheetOpen && (
         <FilterSheet
           filter={communityFilter}

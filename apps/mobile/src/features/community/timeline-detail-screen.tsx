@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useCaseView } from '../../state/case-queries';
@@ -46,6 +46,10 @@ export function TimelineDetailScreen(): ReactNode {
               icon={EyeOff}
               title="You can't view this timeline"
               message="It's private, or it has been deleted."
+              action={{
+                label: 'See other timelines',
+                onPress: () => router.dismissTo('/community'),
+              }}
             />
           )
         }

@@ -8,30 +8,27 @@ import { createRemoval, createVerification } from '../../state/moderator-actions
 import { useActionBinder } from '../../state/request-actions';
 import { useToday } from '../../state/today';
 import { ActionRow } from '../../ui/action-row';
-import { CaseSummaryCard } from '../../ui/case/case-summary-card';
+import { Card } from '../../ui/card';
+import { CaseSummaryContent } from '../../ui/case/case-summary-card';
 import { EmptyState } from '../../ui/empty-state';
-import { Column } from '../../ui/layout';
 import { RemoteContent } from '../../ui/remote-content';
 import { ShowMoreButton } from '../../ui/show-more-button';
 import { Caption } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
 import { ModeratorScreen } from './moderator-screen';
 
 function UnverifiedCase({ summary }: { summary: CaseSummary }): ReactNode {
   const bindAction = useActionBinder();
   return (
-    <Column>
-      <CaseSummaryCard
-        summary={summary}
-        today={useToday()}
-        onPress={() => router.push(`/timeline/${summary.id}`)}
+    <Card gap="none">
+      <CaseSummaryContent summary={summary} today={useToday()} />
+      <ActionRow
+        actions={[
+          { label: 'View', onPress: () => router.push(`/timeline/${summary.id}`) },
+          bindAction(createVerification(summary)),
+          bindAction(createRemoval(summary.id)),
+        ]}
       />
-      <Column style={{ paddingHorizontal: SPACING.lg }}>
-        <ActionRow
-          actions={[createVerification(summary), createRemoval(summary.id)].map(bindAction)}
-        />
-      </Column>
-    </Column>
+    </Card>
   );
 }
 

@@ -56,7 +56,7 @@ function ImportSourceCard({
 export function ImportSourceList(): ReactNode {
   const sources = useLiveQuery(['import-sources'], (data) => data.listImportSources());
   return (
-    <RemoteContent remote={sources}>
+    <RemoteContent remote={sources} skeletonRowCount={1}>
       {({ items }) =>
         items.length === 0 ? (
           <Card>

@@ -13,7 +13,7 @@ import { useToday } from '../../state/today';
 import { ActionRow } from '../../ui/action-row';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
-import { CaseSummaryCard } from '../../ui/case/case-summary-card';
+import { CaseSummaryContent } from '../../ui/case/case-summary-card';
 import { CommentContent } from '../../ui/comment-content';
 import { Column, Divider, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
@@ -94,11 +94,11 @@ export function QueueItemCard({
   return (
     <Card>
       <Caption>{describeItem(item)}</Caption>
-      {item.kind !== 'claim' && <Divider />}
+      <Divider />
       <Column>
         {item.kind === 'comment' && <CommentContent comment={item.comment} />}
         {item.kind === 'timeline' && <TimelineText item={item} />}
-        {item.kind === 'claim' && <CaseSummaryCard summary={item.case} today={today} />}
+        {item.kind === 'claim' && <CaseSummaryContent summary={item.case} today={today} />}
         <ActionRow
           actions={[
             { label: 'View', onPress: () => router.push(path) },

@@ -17,7 +17,7 @@ export function QueueList({ status }: { status: QueueStatus }): ReactNode {
     data.listQueue({ status, cursor }),
   );
   return (
-    <RemoteContent remote={queue}>
+    <RemoteContent remote={queue} skeletonRowCount={1}>
       {({ items }) => (
         <>
           {items.length === 0 && (

@@ -6,7 +6,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { Column } from '../../ui/layout';
 import { ListRow, ListSection } from '../../ui/list-row';
-import { Heading } from '../../ui/text';
+import { Section } from '../../ui/section';
 import { ImportSourceList } from './import-source-list';
 import { ModeratorScreen } from './moderator-screen';
 import { QueueList } from './queue-list';
@@ -17,17 +17,6 @@ const TOOLS = [
   { icon: CalendarClock, label: 'Published times', path: '/moderation/published-times' },
   { icon: ScrollText, label: 'Action log', path: '/moderation/log' },
 ];
-
-function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  return (
-    <Column gap="sm">
-      <Heading variant="captionStrong" color="muted">
-        {title}
-      </Heading>
-      {children}
-    </Column>
-  );
-}
 
 function OpenQueueScreen(): ReactNode {
   return (

@@ -3,10 +3,10 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import { useUser } from '../../state/session';
 import { ADVICE_DISCLAIMER, INDEPENDENCE_DISCLAIMER } from '../../ui/disclaimer-text';
-import { Column } from '../../ui/layout';
 import { ListRow, ListSection } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-import { Caption, Heading } from '../../ui/text';
+import { Section } from '../../ui/section';
+import { Caption } from '../../ui/text';
 import { AboutSection } from './about-section';
 import { AccountSection } from './account-section';
 import { CommunitySection } from './community-section';
@@ -33,14 +33,11 @@ export function SettingsScreen(): ReactNode {
       <OfficialInformation />
       <AboutSection />
       {user && <SignOutSection />}
-      <Column gap="xs">
-        <Heading variant="captionStrong" color="muted">
-          Disclaimer
-        </Heading>
+      <Section title="Disclaimer">
         <Caption>
           {INDEPENDENCE_DISCLAIMER} {ADVICE_DISCLAIMER}
         </Caption>
-      </Column>
+      </Section>
     </Screen>
   );
 }

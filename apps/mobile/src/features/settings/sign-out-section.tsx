@@ -23,7 +23,10 @@ export function SignOutSection(): ReactNode {
   const { auth } = useServices();
   const askConfirmation = useConfirm();
   const unsentWarning = useUnsentWarning();
-  const signOut = useEndSession(() => auth.signOut());
+  const signOut = useEndSession(async () => {
+    await auth.signOut();
+    toast.success('Signed out');
+  });
   const signOutEverywhere = useEndSession(async () => {
     await auth.signOutEverywhere();
     toast.success('Signed out on all devices');

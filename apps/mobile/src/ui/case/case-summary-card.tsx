@@ -8,7 +8,7 @@ import { formatNumber, selectNounForm } from '@visa-timeline/core/text/format-co
 import type { ReactNode } from 'react';
 import { Badge } from '../badge';
 import { Card, useCardStyle } from '../card';
-import { Column, Row } from '../layout';
+import { Column, Row, SplitRow } from '../layout';
 import { Caption, Text } from '../text';
 import type { Tone } from '../theme';
 import { Touchable } from '../touchable';
@@ -24,15 +24,15 @@ export function getStageTone(stage: Stage): Tone {
   return isOutcomeStage(stage) ? 'neutral' : 'accent';
 }
 
-function CaseSummaryContent({ summary, today }: CaseSummaryProps): ReactNode {
+export function CaseSummaryContent({ summary, today }: CaseSummaryProps): ReactNode {
   const { stream, state, visaLodgedAt, currentStage } = summary;
   const daysWaited = countDaysWaited(summary, today);
   const lodgement = visaLodgedAt ? `Lodged ${formatShortMonth(visaLodgedAt)}` : 'No lodgement date';
   return (
     <Column gap="sm">
       <Column>
-        <Row align="flex-start">
-          <Text variant="bodyStrong" style={{ flex: 1 }}>
+        <SplitRow align="flex-start">
+          <Text variant="bodyStrong" style={{ flexGrow: 1, flexBasis: '60%' }}>
             {summary.occupationTitle ?? 'Occupation: Not stated'}
           </Text>
           {daysWaited !== null && (
@@ -41,7 +41,7 @@ function CaseSummaryContent({ summary, today }: CaseSummaryProps): ReactNode {
               {selectNounForm(daysWaited, 'day')}
             </Caption>
           )}
-        </Row>
+        </SplitRow>
         <Caption>
           {[SHORT_STREAM_LABELS[stream], state ?? 'State: Not stated', lodgement].join(' · ')}
         </Caption>

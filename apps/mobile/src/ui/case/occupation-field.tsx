@@ -1,18 +1,19 @@
 import { getOccupationTitle } from '@visa-timeline/core/occupations/occupations';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
+import type { FieldProps } from '../field';
 import { SelectField } from '../select-field';
 import { Sheet } from '../sheet';
 import type { OccupationSearchProps } from './occupation-search';
 
-// The other titles are large, so they load only when the picker opens.
-const OccupationSearch = lazy(() => import('./occupation-search'));
+const OccupationSearch = lazy(async () => ({
+  default: (await import('./occupation-chunk')).OccupationSearch,
+}));
 
-interface OccupationFieldProps {
+interface OccupationFieldProps extends Omit<FieldProps, 'label'> {
   value: string | null;
   onChange: (code: string | null) => void;
   anyLabel?: string;
-  error?: string;
 }
 
 export function OccupationSheet({
@@ -37,16 +38,17 @@ export function OccupationField({
   value,
   onChange,
   anyLabel,
-  error,
+  ...fieldProps
 }: OccupationFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <SelectField
+        {...fieldProps}
         label="Occupation"
         valueLabel={value && `${getOccupationTitle(value)} (${value})`}
         placeholder={anyLabel ?? 'Search by title or code'}
-        error={error}
+
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

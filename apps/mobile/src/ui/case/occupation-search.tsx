@@ -8,7 +8,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '../empty-state';
 import { Column, Divider } from '../layout';
 import { ListRow } from '../list-row';
-import { TextField } from '../text-field';
+import { SheetTextField } from '../sheet-text-field';
 import { SPACING } from '../theme';
 
 export interface OccupationSearchProps {
@@ -67,16 +67,16 @@ const MatchList = memo(function MatchList({
   );
 });
 
-export default function OccupationSearch(props: OccupationSearchProps): ReactNode {
+export function OccupationSearch(props: OccupationSearchProps): ReactNode {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   return (
     <Column fill gap="sm">
       <Column style={styles.inset}>
-        <TextField
+        <SheetTextField
           label="Search by title or ANZSCO code"
           placeholder="Chef, or 351311"
-          autoFocus
+
           autoCorrect={false}
           returnKeyType="search"
           value={query}

@@ -61,7 +61,7 @@ export function RangeTrack({
 const styles = StyleSheet.create({
   frame: { height: DOT_SIZE, justifyContent: 'center' },
   track: { height: TRACK_HEIGHT, borderRadius: RADIUS.pill },
-  tick: { position: 'absolute', width: 2, height: DOT_SIZE, borderRadius: 1 },
+  tick: { position: 'absolute', width: 2, height: DOT_SIZE, marginLeft: -1, borderRadius: 1 },
   dot: {
     position: 'absolute',
     width: DOT_SIZE,

@@ -38,7 +38,7 @@ function MovementFigures({ grants, openCaseChange }: Movement): ReactNode {
     );
   }
   return (
-    <Row wrap gap="xxl">
+    <Row wrap gap="xxl" style={{ rowGap: 0 }}>
       <Figure
         value={formatNumber(grants.count)}
         label={selectNounForm(grants.count, 'grant')}

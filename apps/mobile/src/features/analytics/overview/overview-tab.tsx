@@ -1,6 +1,7 @@
 import type { OverviewParams } from '@visa-timeline/core/api/statistics';
 import { STREAMS } from '@visa-timeline/core/case/enums';
 import { STREAM_LABELS } from '@visa-timeline/core/case/labels';
+import { router } from 'expo-router';
 import { useAtom } from 'jotai';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
@@ -21,6 +22,11 @@ const STREAM_OPTIONS: Option<OverviewParams['stream']>[] = [
   { value: 'all', label: 'All streams' },
   ...buildOptions(STREAMS, STREAM_LABELS),
 ];
+
+const OFFICIAL_TIMES_ACTION = {
+  label: 'See the official times',
+  onPress: () => router.setParams({ tab: 'place-in-line' }),
+};
 
 export function OverviewTab({ myCase }: { myCase: MyCase | null }): ReactNode {
   const [filter, setFilter] = useAtom(overviewFilterAtom);
@@ -58,9 +64,9 @@ export function OverviewTab({ myCase }: { myCase: MyCase | null }): ReactNode {
               message={
                 isFiltered
                   ? 'Nobody here has shared one for this stream and occupation.'
-                  : 'Figures appear as people share their dates. Place In Line links to the official times.'
+                  : 'Figures appear as people share their dates.'
               }
-              action={isFiltered ? showAllAction : undefined}
+              action={isFiltered ? showAllAction : OFFICIAL_TIMES_ACTION}
             />
           ) : (
             <>

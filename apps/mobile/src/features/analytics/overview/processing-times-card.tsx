@@ -10,6 +10,7 @@ import type { Option } from '../../../ui/choice-fields';
 import { SplitRow } from '../../../ui/layout';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Caption, Heading, Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme';
 import { Figure } from '../count-links';
 import { Histogram } from './histogram';
 
@@ -34,7 +35,7 @@ export function ProcessingTimesCard({
   const periodText = period === 'recent' ? `in the last ${RECENT_PERIOD_DAYS} days` : 'so far';
   return (
     <Card>
-      <SplitRow>
+      <SplitRow style={{ rowGap: SPACING.sm }}>
         <Heading>Visa lodgement to grant</Heading>
         <SegmentedControl
           label="Grants to count"

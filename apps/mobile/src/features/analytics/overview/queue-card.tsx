@@ -58,7 +58,7 @@ function MonthRow({
   const { decidedCount, count } = progress;
   const { successFill } = useColors();
   return (
-    <Touchable role="button" onPress={onPress}>
+    <Touchable role="button" onPress={onPress} style={{ paddingVertical: SPACING.xs }}>
       <Row>
         <Caption style={styles.month}>{formatMonthRange(progress)}</Caption>
         <Column fill>

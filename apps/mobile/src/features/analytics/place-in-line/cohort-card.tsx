@@ -15,7 +15,7 @@ import { PercentileChart } from './percentile-chart';
 
 function describeCounts({ day, reached, grantedByDay, waiting, inactive }: CasesLikeYours): string {
   const share = `${formatNumber(grantedByDay.count)} of the ${formatNumber(reached.count)} lodged at least ${formatCount(day, 'day')} ago`;
-  return `${share} (${formatNumber(waiting.count)} waiting, ${formatNumber(inactive.count)} inactive).`;
+  return `${share}. The rest include ${formatNumber(waiting.count)} waiting and ${formatNumber(inactive.count)} inactive.`;
 }
 
 function CohortSheet({
@@ -67,7 +67,7 @@ interface CohortCardProps {
 export function CohortCard({ stream, position, isWaiting }: CohortCardProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { cohort, casesLikeYours, daysWaited } = position;
-  const cohortCounts = `${formatNumber(cohort.granted.count)} granted so far; ${formatNumber(cohort.waiting.count)} still waiting.`;
+
   return (
     <Card style={{ paddingBottom: SPACING.xs }}>
       <Column>
@@ -89,9 +89,10 @@ export function CohortCard({ stream, position, isWaiting }: CohortCardProps): Re
       )}
       <Column>
         <Caption>
-          {cohort.percentiles
-            ? `Marks show the ${cohortCounts}`
-            : `Lodged within 90 days of you: ${cohortCounts}`}
+          Lodged within 90 days of you: {formatNumber(cohort.granted.count)} granted so far,{' '}
+          {formatNumber(cohort.waiting.count)} still waiting.
+          {cohort.percentiles &&
+            ' The marks show the day by which 50%, 75% and 90% of those grants had come.'}
         </Caption>
         <TextButton label="See these cases" onPress={() => setIsSheetOpen(true)} />
         {isWaiting && (

@@ -22,7 +22,7 @@ export function CommentThread({ view }: { view: CaseView }): ReactNode {
   // The timeline above already says that the device is offline.
   const cacheReason = comments.cacheReason === 'offline' ? null : comments.cacheReason;
   return (
-    <RemoteContent remote={{ ...comments, cacheReason }}>
+    <RemoteContent remote={{ ...comments, cacheReason }} skeletonRowCount={1}>
       {({ items, total }) =>
         total === 0 ? (
           <Card gap="none">

@@ -1,8 +1,10 @@
-import { type RefObject, useRef } from 'react';
-import type { NativeScrollEvent, ScrollViewInstance, ScrollViewProps } from 'react-native';
+import { useRef } from 'react';
+import type { NativeScrollEvent, ScrollViewInstance } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { ScrollAreaProps } from '../../../ui/scroll-area';
 
 interface ScrollToEnd {
-  scrollProps: ScrollViewProps & { ref: RefObject<ScrollViewInstance | null> };
+  scrollProps: ScrollAreaProps;
   scrollToEnd: () => void;
 }
 
@@ -11,10 +13,11 @@ export function useScrollToEnd(startsAtEnd: boolean): ScrollToEnd {
   const ref = useRef<ScrollViewInstance>(null);
   const isFollowing = useRef(startsAtEnd);
   const lastOffset = useRef(0);
+  const animated = !useReducedMotion();
 
   function scrollToEnd(): void {
     isFollowing.current = true;
-    ref.current?.scrollToEnd();
+    ref.current?.scrollToEnd({ animated });
   }
 
   function handleScroll({

@@ -4,6 +4,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Trash from 'lucide-react-native/icons/trash';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import type { MyCase } from '../../../state/my-case';
+import { useToday } from '../../../state/today';
 import { Button } from '../../../ui/button';
 import { useConfirm } from '../../../ui/confirm';
 import { Screen } from '../../../ui/screen';
@@ -16,7 +17,9 @@ import { SaveFooter } from './save-footer';
 import { useCaseForm } from './use-case-form';
 import { VisibilityFields } from './visibility-fields';
 
-const PasteSheet = lazy(() => import('./paste-sheet'));
+const PasteSheet = lazy(async () => ({
+  default: (await import('../../../ui/case/occupation-chunk')).PasteSheet,
+}));
 
 function openMyTimeline(): void {
   router.dismissTo('/');
@@ -25,6 +28,8 @@ function openMyTimeline(): void {
 function CaseDetailsForm({ myCase }: { myCase: MyCase | null }): ReactNode {
   const { form, submitForm, releaseGuard } = useCaseForm(myCase, openMyTimeline);
   const [isPasteOpen, setIsPasteOpen] = useState(false);
+  const [pastedText, setPastedText] = useState('');
+  const today = useToday();
   const askConfirmation = useConfirm();
   const deletion = useDeleteCase(() => {
     releaseGuard();
@@ -70,7 +75,15 @@ function CaseDetailsForm({ myCase }: { myCase: MyCase | null }): ReactNode {
         />
       )}
       <Suspense>
-        {isPasteOpen && <PasteSheet onConfirm={applyPaste} onClose={() => setIsPasteOpen(false)} />}
+        {isPasteOpen && (
+          <PasteSheet
+            today={today}
+            text={pastedText}
+            onTextChange={setPastedText}
+            onConfirm={applyPaste}
+            onClose={() => setIsPasteOpen(false)}
+          />
+        )}
       </Suspense>
     </Screen>
   );

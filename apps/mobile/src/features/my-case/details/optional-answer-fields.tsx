@@ -47,6 +47,7 @@ export function OptionalAnswerFields({ control }: { control: Control<CaseFormVal
             ? `${answeredCount} of ${OPTIONAL_ANSWERS.length} answered`
             : 'Four answers that can sharpen your estimate'
         }
+        isExpanded={isExpanded}
         trailingIcon={isExpanded ? ChevronUp : ChevronDown}
         onPress={() => setIsExpanded(!isExpanded)}
       />

@@ -19,7 +19,7 @@ export function SaveFooter({
     <>
       {errorCount > 0 && (
         <Caption color="danger" align="center">
-          Not saved: check the {formatCount(errorCount, 'answer')} marked above.
+          Not saved: {formatCount(errorCount, 'answer')} to check.
         </Caption>
       )}
       <Button label="Save" isBusy={isSubmitting} onPress={onSave} />

@@ -2,7 +2,7 @@ import { buildCaseView } from '@visa-timeline/core/access/case-views';
 import { createUserCaseRecord } from '@visa-timeline/core/case/case-record';
 import { createEmptyCase, mergeEdit } from '@visa-timeline/core/case/merge-edit';
 import type { ReactNode } from 'react';
-import type { MyCase } from '../../../state/my-case';
+import { type MyCase, useDeviceRecord } from '../../../state/my-case';
 import { useToday } from '../../../state/today';
 import { CaseViewCards } from '../../../ui/case/case-view-cards';
 import { Sheet } from '../../../ui/sheet';
@@ -20,7 +20,11 @@ interface VisibilityPreviewProps {
 }
 
 /** Builds a visitor's view with the function that the backend uses, so the preview cannot differ. */
-function buildPreview(values: CaseFormValues, myCase: MyCase | null): CaseView | null {
+function buildPreview(
+  values: CaseFormValues,
+  myCase: MyCase | null,
+  isTextHidden: boolean,
+): CaseView | null {
   const { stream, visibility } = values;
   if (!stream || !visibility) return null;
   const now = new Date().toISOString();
@@ -35,13 +39,15 @@ function buildPreview(values: CaseFormValues, myCase: MyCase | null): CaseView |
     edit,
     now,
   );
-  const view = buildCaseView(createUserCaseRecord(merged, PREVIEW_ID, EXAMPLE_LABEL_NUMBER), null);
+  const record = createUserCaseRecord(merged, PREVIEW_ID, EXAMPLE_LABEL_NUMBER);
+  const view = buildCaseView({ ...record, isTextHidden }, null);
   return { ...view, label: myCase?.label ?? view.label };
 }
 
 export function VisibilityPreview({ values, myCase, onClose }: VisibilityPreviewProps): ReactNode {
   const today = useToday();
-  const view = buildPreview(values, myCase);
+  const isTextHidden = useDeviceRecord()?.confirmed?.isTextHidden ?? false;
+  const view = buildPreview(values, myCase, isTextHidden);
   return (
     <Sheet title="What others will see" onClose={onClose}>
       {view ? (

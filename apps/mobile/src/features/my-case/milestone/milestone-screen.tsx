@@ -1,4 +1,3 @@
-import { STAGE_LABELS } from '@visa-timeline/core/case/labels';
 import type { Milestone } from '@visa-timeline/core/case/types';
 import { randomUUID } from 'expo-crypto';
 import { Redirect, useLocalSearchParams } from 'expo-router';
@@ -65,7 +64,7 @@ function MilestoneEditor({ myCase }: { myCase: MyCase }): ReactNode {
     const copy = { id: randomUUID(), stage, date, note, dueDate };
     const onUndo = (): void =>
       void saveChange({ put: [copy] }, 'Milestone restored').catch(showErrorToast);
-    await saveChange({ remove: [id] }, `${STAGE_LABELS[stage]} deleted`, { onUndo });
+    await saveChange({ remove: [id] }, 'Milestone deleted', { onUndo });
     closeEditor();
   });
 

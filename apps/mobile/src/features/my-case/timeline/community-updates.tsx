@@ -10,7 +10,13 @@ import { Banner } from '../../../ui/banner';
 import { ListRow, ListSection } from '../../../ui/list-row';
 import { MatchingImportCard } from './matching-import-card';
 
-function CommentsRow({ caseId }: { caseId: string }): ReactNode {
+function CommentsRow({
+  caseId,
+  commentCount,
+}: {
+  caseId: string;
+  commentCount: number;
+}): ReactNode {
   const { data, hasNextPage, refresh } = useComments(caseId);
   const [lastReadAt] = useLastReadAt();
   // A tab stays mounted, so returning to it would not otherwise refetch.
@@ -32,7 +38,7 @@ function CommentsRow({ caseId }: { caseId: string }): ReactNode {
       <ListRow
         icon={MessageCircle}
         label="Comments on your timeline"
-        description={data && describeThread(data.total)}
+        description={describeThread(data?.total ?? commentCount)}
         tone={newCount > 0 ? 'accent' : undefined}
         onPress={() => router.push(`/timeline/${caseId}?section=comments`)}
       />
@@ -57,7 +63,7 @@ export function CommunityUpdates(): ReactNode {
       )}
       {/* The key refetches the thread when a sync, such as a pull, brings a new count. */}
       {(visibility !== 'private' || commentCount > 0) && (
-        <CommentsRow key={commentCount} caseId={id} />
+        <CommentsRow key={commentCount} caseId={id} commentCount={commentCount} />
       )}
       <MatchingImportCard />
     </>

@@ -18,7 +18,7 @@ interface MyMilestonesProps {
 }
 
 export function MyMilestones({
-  myCase: { milestones },
+  myCase: { milestones, closedAt },
   forecast,
   today,
 }: MyMilestonesProps): ReactNode {
@@ -33,7 +33,8 @@ export function MyMilestones({
         pendingIds={isSyncDelayed ? new Set(pendingMilestones?.map(({ id }) => id)) : undefined}
         onPressMilestone={(id) => router.push({ pathname: '/milestone', params: { id } })}
         futureRow={
-          forecast && (
+          forecast &&
+          !closedAt && (
             <TimelineRow title="Decision" trailingText="Estimate" status="future" connector={null}>
               <Caption>{describeEstimate(forecast)}</Caption>
             </TimelineRow>

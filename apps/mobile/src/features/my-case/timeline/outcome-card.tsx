@@ -2,8 +2,11 @@ import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { type ReactNode, useState } from 'react';
+import { getErrorMessage } from '../../../services/service-errors';
+import { useIsOnline } from '../../../state/connectivity';
 import { useDataExport } from '../../../state/data-export';
 import type { MyCase } from '../../../state/my-case';
+import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { IconTile } from '../../../ui/icon';
@@ -21,22 +24,29 @@ function NewApplicationSheet({
 }): ReactNode {
   const dataExport = useDataExport();
   const deletion = useDeleteCase(() => router.push('/case'));
+  const isOnline = useIsOnline();
+  // A failure shows in the sheet, because its toast is behind it.
+  const error = deletion.error ?? dataExport.error;
   return (
     <Sheet
       title="Start a new application"
       onClose={onClose}
       footer={
         <>
+          {!isOnline && <Banner message="You're offline. Starting again needs a connection." />}
+          {error && <Banner tone="danger" message={getErrorMessage(error)} />}
           <Button
             variant="secondary"
             icon={Download}
             label="Export my data first"
+            disabled={!isOnline}
             isBusy={dataExport.isPending}
             onPress={dataExport.mutate}
           />
           <Button
             variant="danger"
             label="Replace this timeline"
+            disabled={!isOnline}
             isBusy={deletion.isPending}
             onPress={() => deletion.mutate(caseId)}
           />

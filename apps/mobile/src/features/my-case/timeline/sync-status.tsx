@@ -1,5 +1,6 @@
-import type { Visibility } from '@visa-timeline/core/case/enums';
+import type { OwnCase } from '@visa-timeline/core/api/cases';
 import { VISIBILITY_LABELS } from '@visa-timeline/core/case/labels';
+import { getShownNickname } from '@visa-timeline/core/comments/author-names';
 import { formatCount } from '@visa-timeline/core/text/format-count';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
@@ -17,15 +18,16 @@ export function UnsyncedVisibilityBanner(): ReactNode {
 
 function describeAudience(
   { visibility, nickname, label }: MyCase,
-  confirmedVisibility: Visibility = 'private',
+  confirmed: OwnCase | null,
 ): string {
+  const { visibility: confirmedVisibility = 'private', isTextHidden = false } = confirmed ?? {};
   if (visibility !== confirmedVisibility) return `${VISIBILITY_LABELS[visibility]} once synced`;
   if (visibility === 'private') return VISIBILITY_LABELS.private;
-  return `Shared as ${visibility === 'public' ? nickname : label}`;
+  return `Shared as ${getShownNickname({ visibility, nickname, isTextHidden }) ?? label}`;
 }
 
 export function SyncStatus({ myCase }: { myCase: MyCase }): ReactNode {
-  const { confirmed, pending = [], refused = [] } = useDeviceRecord() ?? {};
+  const { confirmed = null, pending = [], refused = [] } = useDeviceRecord() ?? {};
   const pendingText = useIsSyncDelayed()
     ? `${formatCount(pending.length, 'change')} waiting to sync`
     : 'Syncing…';
@@ -35,8 +37,7 @@ export function SyncStatus({ myCase }: { myCase: MyCase }): ReactNode {
   ].filter(Boolean);
   return (
     <Caption align="center">
-      {describeAudience(myCase, confirmed?.visibility)} ·{' '}
-      {counts.join(' · ') || 'All changes synced'}
+      {describeAudience(myCase, confirmed)} · {counts.join(' · ') || 'All changes synced'}
     </Caption>
   );
 }

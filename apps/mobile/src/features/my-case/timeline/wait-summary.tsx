@@ -6,11 +6,9 @@ import { describeLikelyRange } from '@visa-timeline/core/forecast/describe-forec
 import { getOccupationTitle } from '@visa-timeline/core/occupations/occupations';
 import { formatNumber, selectNounForm } from '@visa-timeline/core/text/format-count';
 import { router } from 'expo-router';
-import { useSetAtom } from 'jotai';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { analyticsTabAtom } from '../../../state/analytics-filters';
 import type { MyCase } from '../../../state/my-case';
 import { describePosition } from '../../../ui/case/describe-position';
 import { HeroCard } from '../../../ui/hero-card';
@@ -35,6 +33,10 @@ function describeChip(
   if (myCase.closedAt)
     return { title: 'How your wait compares', detail: 'Beside cases like yours' };
   const aheadCount = position.ahead.count;
+  // In a nearly empty community, "Nobody ahead of you" would read as being next.
+  if (aheadCount === 0 && !forecast) {
+    return { title: describePosition(position), detail: 'See the official times' };
+  }
   return {
     title: forecast ? describeLikelyRange(forecast) : describePosition(position),
     detail:
@@ -46,15 +48,9 @@ function describeChip(
 
 export function WaitSummary({ myCase, placeInLine, today }: WaitSummaryProps): ReactNode {
   const colors = useColors();
-  const setAnalyticsTab = useSetAtom(analyticsTabAtom);
   const daysWaited = countDaysWaited(myCase, today);
   const chip = describeChip(myCase, placeInLine);
   const outcomeName = myCase.grantedAt ? 'grant' : 'outcome';
-
-  function openPlaceInLine(): void {
-    setAnalyticsTab('place-in-line');
-    router.navigate('/analytics');
-  }
 
   return (
     <HeroCard>
@@ -85,7 +81,7 @@ export function WaitSummary({ myCase, placeInLine, today }: WaitSummaryProps): R
       <Touchable
         role="button"
         accessibilityHint="Opens Place In Line"
-        onPress={openPlaceInLine}
+        onPress={() => router.navigate('/analytics?tab=place-in-line')}
         style={[styles.chip, { backgroundColor: colors.heroInset }]}
       >
         <Row>

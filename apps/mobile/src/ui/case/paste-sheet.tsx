@@ -2,20 +2,25 @@ import { STAGE_LABELS } from '@visa-timeline/core/case/labels';
 import { findSequenceError } from '@visa-timeline/core/case/milestone-rules';
 import { sortMilestones } from '@visa-timeline/core/case/timeline';
 import type { CaseDetails, DatedStage } from '@visa-timeline/core/case/types';
+import type { CalendarDate } from '@visa-timeline/core/dates/calendar-date';
 import { type IncompleteMilestone, readTimeline } from '@visa-timeline/core/reading/read-timeline';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useToday } from '../../../state/today';
-import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
-import { Card } from '../../../ui/card';
-import { listCaseFacts } from '../../../ui/case/case-facts';
-import { DateField, findDateTextError, parseDateText } from '../../../ui/date-field';
-import { FactList } from '../../../ui/fact-list';
-import { Sheet } from '../../../ui/sheet';
-import { Caption, Heading } from '../../../ui/text';
-import { TextField } from '../../../ui/text-field';
+import { Banner } from '../banner';
+import { Button } from '../button';
+import { Card } from '../card';
+import { DateField, findDateTextError, parseDateText } from '../date-field';
+import { FactList } from '../fact-list';
+import { Sheet } from '../sheet';
+import { SheetTextField } from '../sheet-text-field';
+import { Caption, Heading } from '../text';
+import { CONTROL_HEIGHT } from '../theme';
+import { listCaseFacts } from './case-facts';
 
 interface PasteSheetProps {
+  today: CalendarDate;
+  /** The parent holds it, so that closing the sheet loses nothing. */
+  text: string;
+  onTextChange: (text: string) => void;
   onConfirm: (details: Partial<CaseDetails>, milestones: DatedStage[]) => void;
   onClose: () => void;
 }
@@ -24,9 +29,13 @@ function getEntryKey({ stage, text }: IncompleteMilestone): string {
   return `${stage} ${text}`;
 }
 
-export default function PasteSheet({ onConfirm, onClose }: PasteSheetProps): ReactNode {
-  const today = useToday();
-  const [text, setText] = useState('');
+export function PasteSheet({
+  today,
+  text,
+  onTextChange,
+  onConfirm,
+  onClose,
+}: PasteSheetProps): ReactNode {
   const [dateTextByEntry, setDateTextByEntry] = useState<Record<string, string>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
   const reading = useMemo(() => readTimeline(text, today), [text, today]);
@@ -63,16 +72,17 @@ export default function PasteSheet({ onConfirm, onClose }: PasteSheetProps): Rea
         />
       }
     >
-      <TextField
+      <SheetTextField
         label="Your forum signature or note"
         hint="It's read on this device. Nothing is saved until you tap Save."
         placeholder={'186 DE, Chef, VIC\nVisa lodged 7/4/2026'}
         error={reading.error}
         multiline
-        autoFocus
+
         autoCorrect={false}
         value={text}
-        onChangeText={setText}
+        onChangeText={onTextChange}
+        style={{ height: 3 * CONTROL_HEIGHT }}
       />
       {questions.map(({ entry, dateText, error }, index) => (
         <DateField
