@@ -41,7 +41,7 @@ export async function createSampleServer(settings: Settings): Promise<FastifyIns
 export async function startDevServer(
   environment: NodeJS.ProcessEnv,
   bundlerUrl: string,
-): Promise<void> {
+): Promise<FastifyInstance> {
   const settings = readSettings({ ...LOCAL_SETTINGS, ...environment });
   const server = await createSampleServer(settings);
   // One origin for the app and the API, as in production, keeps the session cookie first-party.
@@ -57,4 +57,5 @@ export async function startDevServer(
     },
   });
   await server.listen({ port: settings.PORT, host: settings.HOST });
+  return server;
 }

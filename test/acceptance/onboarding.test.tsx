@@ -1,5 +1,6 @@
 import { NetworkError } from '@visa-timeline/mobile/src/services/service-errors';
-import { screen, waitFor } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
 import { buildCase } from '../support/case-builders';
 import {
@@ -69,4 +70,24 @@ test('a link to a timeline opens after the disclaimer, signed out', async () => 
   await renderApp(await createNewInstallation(createBackend([record])), `/timeline/${record.id}`);
   await pressControl('Accept');
   await expectText('Applicant #4821');
+});
+
+test('Back from Case Details leads to My Timeline after signing in by link', async () => {
+  const device = await createDevice(createBackend());
+  await renderApp(device, '/sign-in');
+  await requestCode();
+  await expectText('Check your e-mail');
+  await act(() => router.push(`/verify#code=${device.codes.at(-1)}`));
+  await expectText('Case Details');
+  await pressControl('Back');
+  await expectText('Start your timeline');
+});
+
+test('a failed first sync after sign-in offers a retry', async () => {
+  const device = await createDevice(createBackend());
+  jest.spyOn(device.data, 'getOwnCase').mockRejectedValue(new NetworkError());
+  await renderApp(device, '/sign-in');
+  await requestCode();
+  await enterText('Code', device.codes.at(-1));
+  await expectText('Retry');
 });

@@ -44,6 +44,7 @@ test('acceptance 12: an offline milestone survives a reload and syncs on reconne
   await addMilestone(page, 'Biometrics', '1/4/25');
   const pendingRow = page.getByRole('button', { name: /^Biometrics.*Pending/ });
   await expect(pendingRow).toBeVisible();
+  await page.waitForURL('/');
   await page.reload();
   await expect(pendingRow).toBeVisible();
   expect(await selectRows(backend, 'milestones')).toHaveLength(1);

@@ -3,6 +3,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { AppStateProvider } from '@visa-timeline/mobile/src/state/app-state-provider';
 import { DISCLAIMER_KEY } from '@visa-timeline/mobile/src/state/disclaimer';
 import { configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import { MemoryBackend } from '../../../dev/stand-ins/memory-backend';
 import { createMemoryStorage } from '../../../dev/stand-ins/memory-storage';
 import { connectToMemoryBackend } from '../../support/memory-client';
@@ -38,7 +39,8 @@ export async function renderApp(services, initialUrl = '/') {
 }
 
 export async function pressControl(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+  const nativeRole = Platform.OS === 'ios' && role === 'tab' ? 'button' : role;
+  await fireEvent.press(await screen.findByRole(nativeRole, { name }));
 }
 
 export async function enterText(label, text) {

@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { toast } from 'sonner-native';
 import { getErrorMessage } from '../services/service-errors';
+import { showToast } from '../ui/toast';
 
 export function showErrorToast(error: unknown): void {
-  toast.error(getErrorMessage(error));
+  showToast('error', getErrorMessage(error));
 }
 
 /** Wraps an asynchronous user action: it tracks `isPending`, and shows a failure as a toast. */

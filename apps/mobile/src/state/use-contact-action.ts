@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
-import { toast } from 'sonner-native';
 import type { Action } from '../ui/banner';
 import { useConfigQuery } from './config-query';
+import { showToast } from '../ui/toast';
 
 /** Returns undefined until the contact address is known. */
 export function useContactAction(): Action | undefined {
@@ -11,7 +11,9 @@ export function useContactAction(): Action | undefined {
     label: 'Contact us',
     onPress: () => {
       // The link fails on a phone without a mail app.
-      Linking.openURL(`mailto:${contactEmail}`).catch(() => toast.info(`Write to ${contactEmail}`));
+      Linking.openURL(`mailto:${contactEmail}`).catch(() =>
+        showToast('info', `Write to ${contactEmail}`),
+      );
     },
   };
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { toast } from 'sonner-native';
 import { useIsOnline } from './connectivity';
+import { dismissToast, showToast } from '../ui/toast';
 
 const OFFLINE_TOAST_ID = 'offline';
 
@@ -8,10 +8,10 @@ export function useOfflineToast(): void {
   const isOnline = useIsOnline();
   useEffect(() => {
     if (isOnline) return;
-    toast.info('No connection', {
+    showToast('info', 'No connection', {
       id: OFFLINE_TOAST_ID,
       description: "You can keep using what's saved on this device.",
     });
-    return () => void toast.dismiss(OFFLINE_TOAST_ID);
+    return () => void dismissToast(OFFLINE_TOAST_ID);
   }, [isOnline]);
 }

@@ -1,9 +1,9 @@
-import { toast } from 'sonner-native';
 import type { DataService } from '../services/data-service';
 import { useIsOnline } from './connectivity';
 import { useRefetchActiveQueries } from './query-client';
 import { useServices } from './services-context';
 import { useAction } from './use-action';
+import { showToast } from '../ui/toast';
 
 export interface OnlineRequest {
   run: (data: DataService) => Promise<unknown>;
@@ -22,11 +22,11 @@ export function useOnlineRequest(): {
   const { mutate, isPending } = useAction(
     async ({ run, successMessage, onRefetched }: OnlineRequest) => {
       if (!isOnline) {
-        toast.error("You're offline. That needs a connection.");
+        showToast('error', "You're offline. That needs a connection.");
         return;
       }
       await run(data);
-      toast.success(successMessage);
+      showToast('success', successMessage);
       await refetchActiveQueries();
       onRefetched?.();
     },

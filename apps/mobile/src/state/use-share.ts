@@ -1,7 +1,7 @@
-import { toast } from 'sonner-native';
 import { shareText } from '../platform/share';
 import { useConfigQuery } from './config-query';
 import { showErrorToast } from './use-action';
+import { showToast } from '../ui/toast';
 
 /** Returns null until the backend's public address has been fetched once. */
 export function usePublicLink(path: string): string | null {
@@ -11,6 +11,6 @@ export function usePublicLink(path: string): string | null {
 
 export function shareWithFeedback(text: string): void {
   shareText(text).then((result) => {
-    if (result === 'copied') toast.success('Copied');
+    if (result === 'copied') showToast('success', 'Copied');
   }, showErrorToast);
 }

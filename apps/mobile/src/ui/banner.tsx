@@ -7,6 +7,7 @@ import { Icon } from './icon';
 import { Column, Row, SplitRow } from './layout';
 import { Caption } from './text';
 import { RADIUS, SPACING, type Tone, TONES, useColors } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface Action {
   label: string;
@@ -22,6 +23,7 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'neutral', icon = Info, action }: BannerProps): ReactNode {
   const { foreground, background } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -3,6 +3,7 @@ import { type HostInstance, View, type ViewStyle } from 'react-native';
 import { ScrollToViewContext } from './scroll-area';
 import { Caption, Text } from './text';
 import { CONTROL_HEIGHT, RADIUS, useColors } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -38,6 +39,7 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactNode {
   const viewRef = useRef<HostInstance>(null);
   const scrollToView = use(ScrollToViewContext);
+  useAnnouncement(error);
   useImperativeHandle(focusRef, () => ({
     focus: () => viewRef.current && scrollToView?.(viewRef.current),
   }));
@@ -46,7 +48,7 @@ export function Field({
       <Text variant="bodyStrong">{label}</Text>
       {children}
       {error ? (
-        <Caption role="alert" aria-live="assertive" color="danger">
+        <Caption role="alert" color="danger">
           {error}
         </Caption>
       ) : null}

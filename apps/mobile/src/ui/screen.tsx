@@ -1,11 +1,9 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { BackButton } from './back-button';
 import { BrowserPage } from './browser-page';
-import { IconButton } from './button';
 import { Column, Divider, Row } from './layout';
-import { goBack } from './navigation';
 import { ScreenFooter } from './screen-footer';
 import { ScrollArea, type ScrollAreaProps } from './scroll-area';
 import { Heading, Text } from './text';
@@ -68,7 +66,7 @@ export function ScreenFrame({
         <Notice />
         {kind !== 'plain' && (
           <Row gap="none" style={[styles.header, kind === 'tab' && styles.tabHeader]}>
-            {kind === 'stack' && <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />}
+            {kind === 'stack' && <BackButton />}
             <Heading
               level={1}
               variant={kind === 'tab' ? 'title' : 'subtitle'}

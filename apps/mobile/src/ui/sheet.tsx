@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
@@ -32,6 +32,7 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onShow={() => setIsShown(true)}
       onRequestClose={onClose}
@@ -46,7 +47,7 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         />
         <View
           style={[

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster as SonnerToaster } from 'sonner-native';
 import { Icon } from './icon';
 import { CONTENT_COLUMN_STYLE, SPACING, useColors } from './theme';
@@ -19,6 +20,15 @@ const ICONS = {
 // Reanimated cannot run the default, custom animation on the web.
 const ANIMATION = { enter: FadeIn, exit: FadeOut };
 
+/** The library's own overlay is modal, which hides the app from VoiceOver while a toast shows. */
+function IosOverlay({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
+
 export function Toaster(): ReactNode {
   const colors = useColors();
   const offset = useToastOffset();
@@ -28,6 +38,7 @@ export function Toaster(): ReactNode {
       offset={offset}
       visibleToasts={2}
       icons={ICONS}
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? IosOverlay : undefined}
       animation={ANIMATION}
       toastOptions={{
         toastContainerStyle: CONTENT_COLUMN_STYLE,

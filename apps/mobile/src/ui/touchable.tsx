@@ -33,6 +33,8 @@ export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNo
   return (
     <Pressable
       {...props}
+      // The tab role has no iOS trait, so VoiceOver would not present it as a control.
+      role={Platform.OS === 'ios' && props.role === 'tab' ? 'button' : props.role}
       onKeyDown={needsSpaceHandler ? pressOnSpace : undefined}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}

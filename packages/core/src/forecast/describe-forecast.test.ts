@@ -20,6 +20,6 @@ test.each([
 
 test('names the counts behind an estimate', () => {
   expect(describeBasis({ grantCount: 1412, waitingCount: 1 })).toBe(
-    'The likely range at the recent pace, from 1,412 grants and 1 case still waiting.',
+    'The likely range at the recent pace, from 1,412 grants and 1 case still waiting in all streams.',
   );
 });

@@ -28,5 +28,5 @@ export function describeBasis({
   grantCount,
   waitingCount,
 }: Pick<GrantEstimate, 'grantCount' | 'waitingCount'>): string {
-  return `The likely range at the recent pace, from ${formatCount(grantCount, 'grant')} and ${formatCount(waitingCount, 'case')} still waiting.`;
+  return `The likely range at the recent pace, from ${formatCount(grantCount, 'grant')} and ${formatCount(waitingCount, 'case')} still waiting in all streams.`;
 }

@@ -4,7 +4,6 @@ import { useAtom } from 'jotai';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { toast } from 'sonner-native';
 import { type CommunityFilter, communityFilterAtom } from '../../state/community-filter';
 import { type MyCase, useMyCase } from '../../state/my-case';
 import { Chip, ChipRow } from '../../ui/chip';
@@ -13,6 +12,7 @@ import { CaseList, CaseListToolbar } from './case-list';
 import { describeFilter } from './describe-filter';
 import { FilterSheet } from './filter-sheet';
 import { ShareLinkButton } from './share-link-button';
+import { showToast } from '../../ui/toast';
 
 const CHIP_FIELDS = ['stream', 'occupation', 'state', 'year'] as const;
 
@@ -35,7 +35,7 @@ export function CommunityScreen(): ReactNode {
 
   function toggleSimilar(): void {
     if (similarFilter) setCommunityFilter({ isSimilarToMine: !isSimilar });
-    else toast.info('Add your case and its visa lodgement date to find similar timelines.');
+    else showToast('info', 'Add your case and its visa lodgement date to find similar timelines.');
   }
 
   function applyFilter(filter: CommunityFilter): void {

@@ -1,12 +1,12 @@
 import type { CaseChange } from '@visa-timeline/core/api/edits';
 import { delay } from 'es-toolkit/promise/delay';
 import { useStore } from 'jotai';
-import { toast } from 'sonner-native';
 import { useIsOnline } from '../../state/connectivity';
 import { deviceRecordAtom, useCaseSync } from '../../state/my-case';
 import { SYNC_GRACE_PERIOD_MS } from '../../state/sync-delay';
 import { describeExposure } from '../../state/sync/describe-exposure';
 import { Button } from '../../ui/button';
+import { dismissToast, showToast } from '../../ui/toast';
 
 const LONG_TOAST_DURATION_MS = 10_000;
 
@@ -28,7 +28,7 @@ function dismissWhenExposureEnds(store: Store, toastId: string): void {
   const unsubscribe = store.sub(deviceRecordAtom, () => {
     const record = store.get(deviceRecordAtom);
     if (record && describeExposure(record)) return;
-    toast.dismiss(toastId);
+    dismissToast(toastId);
     unsubscribe();
   });
 }
@@ -39,20 +39,22 @@ function showSaveToast(
   successMessage: string,
   onUndo: SaveOptions['onUndo'],
 ): void {
-  toast.dismiss();
+  dismissToast();
   const record = store.get(deviceRecordAtom);
   if (!record) {
-    toast.info('Sign in again to sync this change.');
+    showToast('info', 'Sign in again to sync this change.');
     return;
   }
   const refusal = record.refused.find(({ edit }) => edit.id === editId);
   if (refusal) {
-    toast.error('Not saved', { description: `${refusal.error.message} Review it on My Timeline.` });
+    showToast('error', 'Not saved', {
+      description: `${refusal.error.message} Review it on My Timeline.`,
+    });
     return;
   }
   const isPending = record.pending.some(({ edit }) => edit.id === editId);
   const exposure = describeExposure(record);
-  toast.success(successMessage, {
+  showToast('success', successMessage, {
     id: editId,
     ...(isPending && { description: exposure ?? "It's on this device, and syncs when it can." }),
     ...(onUndo && { action: <Button variant="secondary" label="Undo" onPress={onUndo} /> }),

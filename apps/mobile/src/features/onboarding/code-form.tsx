@@ -1,7 +1,6 @@
 import { codeSchema } from '@visa-timeline/core/api/auth';
 import { parseInput } from '@visa-timeline/core/api/validation';
 import { type ReactNode, useEffect, useState } from 'react';
-import { toast } from 'sonner-native';
 import type { PendingSignIn } from '../../services/auth-service';
 import { useServices } from '../../state/services-context';
 import { showErrorToast } from '../../state/use-action';
@@ -11,6 +10,7 @@ import { CodeField } from '../../ui/email-code-fields';
 import { Column, SplitRow } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { getInlineError, UnreachableBanner } from './sign-in-errors';
+import { showToast } from '../../ui/toast';
 
 interface CodeFormProps {
   pending: PendingSignIn;
@@ -27,7 +27,7 @@ export function CodeForm({ pending, linkCode, onChangeEmail }: CodeFormProps): R
   );
   const resend = useSubmission(async () => {
     await auth.requestEmailCode(pending.email, pending.returnPath);
-    toast.success('We sent a new code');
+    showToast('success', 'We sent a new code');
   }, showErrorToast);
 
   useEffect(() => {

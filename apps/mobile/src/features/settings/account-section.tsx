@@ -6,11 +6,12 @@ import Eye from 'lucide-react-native/icons/eye';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useDataExport } from '../../state/data-export';
-import { useMyCase } from '../../state/my-case';
+import { useDeviceRecord, useMyCase } from '../../state/my-case';
 import { ListRow, ListSection } from '../../ui/list-row';
 
 export function AccountSection({ user }: { user: User }): ReactNode {
   const myCase = useMyCase();
+  const isVisibilitySynced = useDeviceRecord()?.confirmed?.visibility === myCase?.visibility;
   const dataExport = useDataExport();
 
   function handleExport(): void {
@@ -29,7 +30,7 @@ export function AccountSection({ user }: { user: User }): ReactNode {
         <ListRow
           icon={Eye}
           label="Visibility"
-          description={VISIBILITY_LABELS[myCase.visibility]}
+          description={`${VISIBILITY_LABELS[myCase.visibility]}${isVisibilitySynced ? '' : ' once synced'}`}
           onPress={() => router.push('/visibility')}
         />
       )}

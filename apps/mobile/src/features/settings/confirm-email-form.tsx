@@ -2,7 +2,6 @@ import { codeSchema, type EmailCodeRequest } from '@visa-timeline/core/api/auth'
 import { parseInput } from '@visa-timeline/core/api/validation';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { toast } from 'sonner-native';
 import { getErrorMessage } from '../../services/service-errors';
 import { useServices } from '../../state/services-context';
 import { showErrorToast } from '../../state/use-action';
@@ -11,6 +10,7 @@ import { Button, TextButton } from '../../ui/button';
 import { CodeField } from '../../ui/email-code-fields';
 import { SplitRow } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { showToast } from '../../ui/toast';
 
 export type EmailChangeAttempt = Required<EmailCodeRequest>;
 
@@ -27,12 +27,12 @@ export function ConfirmEmailForm({ attempt, onAttemptChange }: ConfirmEmailFormP
       attemptId: attempt.attemptId,
       code: parseInput(codeSchema, text),
     });
-    toast.success('E-mail address saved');
+    showToast('success', 'E-mail address saved');
     router.dismissTo('/settings');
   });
   const resend = useSubmission(async () => {
     onAttemptChange({ ...attempt, ...(await auth.requestEmailChange(attempt)) });
-    toast.success('We sent a new code');
+    showToast('success', 'We sent a new code');
   }, showErrorToast);
   return (
     <>

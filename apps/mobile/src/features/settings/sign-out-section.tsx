@@ -4,12 +4,12 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
-import { toast } from 'sonner-native';
 import { useDeviceRecord } from '../../state/my-case';
 import { useServices } from '../../state/services-context';
 import { useConfirm } from '../../ui/confirm';
 import { ListRow, ListSection } from '../../ui/list-row';
 import { useEndSession } from './use-end-session';
+import { showToast } from '../../ui/toast';
 
 /** Returns null if the account has every change that was made on this device. */
 function useUnsentWarning(): string | null {
@@ -25,11 +25,11 @@ export function SignOutSection(): ReactNode {
   const unsentWarning = useUnsentWarning();
   const signOut = useEndSession(async () => {
     await auth.signOut();
-    toast.success('Signed out');
+    showToast('success', 'Signed out');
   });
   const signOutEverywhere = useEndSession(async () => {
     await auth.signOutEverywhere();
-    toast.success('Signed out on all devices');
+    showToast('success', 'Signed out on all devices');
   });
 
   function handleSignOut(): void {

@@ -75,7 +75,7 @@ export function ForecastCard({ forecast }: { forecast: GrantEstimate | null }): 
         <Caption>
           {forecast
             ? describeBasis(forecast)
-            : 'Too few grants here followed a wait like this one to give an honest date.'}
+            : "There isn't enough recent data on a wait like this one to give an honest date."}
         </Caption>
         <TextButton label="How it works" onPress={() => router.push('/how-it-works')} />
       </Column>

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ContentTarget } from '@visa-timeline/core/api/comments';
 import { type ReactNode, useState } from 'react';
-import { toast } from 'sonner-native';
 import { getErrorMessage } from '../../../services/service-errors';
 import { useIsOnline } from '../../../state/connectivity';
 import { useRefetchActiveQueries } from '../../../state/query-client';
@@ -10,6 +9,7 @@ import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { buildOptions, RadioField } from '../../../ui/choice-fields';
 import { Sheet } from '../../../ui/sheet';
+import { showToast } from '../../../ui/toast';
 
 const REASON_OPTIONS = buildOptions<string>([
   'Abuse or harassment',
@@ -36,7 +36,7 @@ export function ReportSheet({
     mutationFn: () => data.reportContent({ ...target, reason }),
     onSuccess: () => {
       onClose();
-      toast.success('Reported. A moderator will review it.');
+      showToast('success', 'Reported. A moderator will review it.');
       void refetchActiveQueries();
     },
   });

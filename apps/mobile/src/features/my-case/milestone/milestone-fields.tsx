@@ -87,6 +87,8 @@ export function MilestoneFields({
         {...noteField}
         label="Note (optional)"
         multiline
+        // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.
+        scrollEnabled={false}
         hint={`${noteAudience} ${countCodePoints(noteField.value.trim())}/${MAX_NOTE_LENGTH}`}
       />
     </>
