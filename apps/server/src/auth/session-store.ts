@@ -3,6 +3,7 @@ import type { Viewer } from '@visa-timeline/core/access/case-access';
 import { SESSION_LIFETIME_DAYS } from '@visa-timeline/core/api/auth';
 import type { Timestamp } from '@visa-timeline/core/dates/calendar-date';
 import type { ServerContext } from '../context';
+import { defineBatchedLookup } from '../db/batched-lookup';
 import type { Database } from '../db/connection';
 import { definePreparedQuery, formatColumns } from '../db/prepared-query';
 import { computeSha256 } from './hashing';
@@ -11,10 +12,13 @@ const TOKEN_BYTE_COUNT = 32;
 const MS_PER_HOUR = 3_600_000;
 export const SESSION_LIFETIME_MS = SESSION_LIFETIME_DAYS * 24 * MS_PER_HOUR;
 
-const selectSession = definePreparedQuery<Viewer & { lastUsedAt: Timestamp }>(
-  'select-session',
-  `select ${formatColumns(['id', 'isModerator', 'lastUsedAt'])}
-   from sessions join users on users.id = user_id where token_hash = $1`,
+const selectSessions = defineBatchedLookup(
+  definePreparedQuery<Viewer & { tokenHash: string; lastUsedAt: Timestamp }>(
+    'select-sessions',
+    `select ${formatColumns(['id', 'isModerator', 'tokenHash', 'lastUsedAt'])}
+     from sessions join users on users.id = user_id where token_hash = any($1)`,
+  ),
+  ({ tokenHash }) => tokenHash,
 );
 
 /** Returns the session's token. Only its hash is stored. */
@@ -34,7 +38,7 @@ export async function resumeSession(
   now: Date,
 ): Promise<{ viewer: Viewer; isExtended: boolean } | null> {
   const tokenHash = computeSha256(token);
-  const [session] = await selectSession(pool, tokenHash);
+  const [session] = await selectSessions(pool, [tokenHash]);
   if (!session) return null;
 
   const idleMs = now.getTime() - Date.parse(session.lastUsedAt);

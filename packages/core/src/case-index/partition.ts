@@ -40,7 +40,8 @@ export class Partition {
   getSubset([key, matches]: Condition): Partition {
     let subset = this.subsets.get(key);
     if (!subset) {
-      const buildRows = (sort: CaseSort): CaseRow[] => this.getRows(sort).filter(matches);
+      // slice() releases the spare capacity of the array that filter() grew.
+      const buildRows = (sort: CaseSort): CaseRow[] => this.getRows(sort).filter(matches).slice();
       subset = { matches, partition: new Partition(buildRows, this.usage) };
       this.subsets.set(key, subset);
     }

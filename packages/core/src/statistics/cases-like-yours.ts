@@ -38,13 +38,18 @@ export function computeCasesLikeYours(
     index.countCases({ ...peerFilter, lodgedTo, ...filter }, today);
 
   const reached = countReached({});
+  const granted = countReached({ stage: 'visa_granted' });
   const grantedByDay = countReached({ stage: 'visa_granted', maxWaitDays: day });
   return {
     day,
     percent: Math.round((100 * grantedByDay.count) / reached.count),
     reached,
     grantedByDay,
-    grantedLater: countReached({ stage: 'visa_granted', minWaitDays: day + 1 }),
+    // Subtracting avoids a second scan of the grants.
+    grantedLater: {
+      count: granted.count - grantedByDay.count,
+      filter: { ...granted.filter, minWaitDays: day + 1 },
+    },
     waiting: countReached({ status: 'open', activeOnly: true }),
     inactive: countReached({ status: 'open', inactiveOnly: true }),
     refused: countReached({ stage: 'refused' }),
