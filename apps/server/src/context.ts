@@ -36,6 +36,6 @@ export function createContext({
     db,
     providers: dependencies.providers ?? createProviders(settings),
     rateLimiter: createRateLimiter(pool, settings.SECRET),
-    ...createStatsSources({ pool, db, settings, getNow }),
+    ...createStatsSources({ pool, settings, getNow }),
   };
 }

@@ -1,5 +1,6 @@
 import { countCodePoints } from '@visa-timeline/core/text/code-points';
 import { partition } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { Database } from '../db/connection';
 import { countUnverifiedCases } from './import-moderation';
 import { listStoredRows, lockImports, upsertSource } from './import-row-store';
@@ -43,7 +44,7 @@ export async function storeImport(
     sheetCase,
     ...computeRowKeys(sheetCase, secret),
   }));
-  return db.transaction().execute(async (transaction) => {
+  const result = await db.transaction().execute(async (transaction) => {
     await lockImports(transaction);
     const sourceId = await upsertSource(transaction, name, now.toISOString());
     const [ownRows, otherRows] = partition(
@@ -61,4 +62,7 @@ export async function storeImport(
       ...report,
     };
   });
+  // Until autovacuum analyses them, the planner would treat the imported rows as absent.
+  await sql`analyze cases, import_rows`.execute(db);
+  return result;
 }

@@ -9,7 +9,7 @@ import { toLatestLocalDate } from '@visa-timeline/core/dates/calendar-date';
 import { runCommunityWrite } from '../comments/community-transaction';
 import { defineRoute, type Route } from '../http/route';
 import { logAction } from '../moderation/moderation-log';
-import { listPublishedTimes, writePublishedTimes } from './published-times-store';
+import { writePublishedTimes } from './published-times-store';
 
 export const publishedTimesRoutes: Route[] = [
   defineRoute({
@@ -17,8 +17,8 @@ export const publishedTimesRoutes: Route[] = [
     url: '/v1/published-times',
     summary: "List the department's published processing times",
     access: 'public',
-    handle: async (_input, { db }): Promise<Page<PublishedTimes>> => {
-      const items = await listPublishedTimes(db);
+    handle: async (_input, { loadPublishedTimes }): Promise<Page<PublishedTimes>> => {
+      const items = await loadPublishedTimes();
       return { items, next: null, total: items.length };
     },
   }),

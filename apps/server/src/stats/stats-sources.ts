@@ -23,10 +23,9 @@ export interface StatsSources {
 
 export function createStatsSources({
   pool,
-  db,
   settings,
   getNow,
-}: Pick<ServerContext, 'pool' | 'db' | 'settings' | 'getNow'>): StatsSources {
+}: Pick<ServerContext, 'pool' | 'settings' | 'getNow'>): StatsSources {
   const loadCaseIndex = createCaseIndexLoader(pool);
   const getToday = (): CalendarDate => toUtcDate(getNow().toISOString());
 
@@ -45,7 +44,7 @@ export function createStatsSources({
 
   return {
     loadCaseIndex,
-    loadPublishedTimes: shareNextRun(() => listPublishedTimes(db)),
+    loadPublishedTimes: shareNextRun(() => listPublishedTimes(pool)),
     forecastModel: createJobResult('model', REFIT_INTERVAL_MS),
     trackRecord: createJobResult('trackRecord', TRACK_RECORD_INTERVAL_MS),
   };

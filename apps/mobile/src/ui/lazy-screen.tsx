@@ -1,4 +1,6 @@
-import { type ComponentType, createElement, lazy } from 'react';
+import { type ComponentType, lazy, Suspense } from 'react';
+import { Screen } from './screen';
+import { Skeleton } from './skeleton';
 
 /**
  * For routes that share a large dependency. The web bundler moves a module that two routes import
@@ -8,9 +10,21 @@ export function createLazyScreen<Name extends string>(
   loadModule: () => Promise<Record<NoInfer<Name>, ComponentType>>,
   exportName: Name,
 ): ComponentType {
-  const Screen = lazy<ComponentType>(async () => ({ default: (await loadModule())[exportName] }));
+  const LoadedScreen = lazy<ComponentType>(async () => ({
+    default: (await loadModule())[exportName],
+  }));
   // The router wraps each route in lazy(), which cannot resolve to another lazy component.
   return function LazyScreen() {
-    return createElement(Screen);
+    return (
+      <Suspense
+        fallback={
+          <Screen kind="plain">
+            <Skeleton />
+          </Screen>
+        }
+      >
+        <LoadedScreen />
+      </Suspense>
+    );
   };
 }
