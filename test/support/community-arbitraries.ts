@@ -12,7 +12,7 @@ const drawInteger = (min, max) => fc.noBias(fc.integer({ min, max }));
 const streamArbitrary = fc.constantFrom('DE', 'DE', 'DE', 'TRT');
 const occupationArbitrary = fc.constantFrom('261313', RETIRED_CODE, SUCCESSOR_CODE);
 /** Includes tomorrow, the edges of the windows, and dates more than 24 months old. */
-export const dateArbitrary = fc
+const dateArbitrary = fc
   .oneof(
     { weight: 6, arbitrary: drawInteger(0, 40).map((step) => step * 5) },
     { weight: 2, arbitrary: fc.constantFrom(-1, 0, 6, 7, 13, 14, 29, 30, 89, 90, 91) },

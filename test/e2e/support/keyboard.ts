@@ -1,7 +1,7 @@
 const MAX_TAB_COUNT = 60;
 
 /** Presses Tab until the control has the focus. */
-export async function tabToControl(page, name, role = 'button') {
+async function tabToControl(page, name, role = 'button') {
   const control = page.getByRole(role, { name, exact: true });
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
     if (await control.evaluate((element) => element === document.activeElement)) return;

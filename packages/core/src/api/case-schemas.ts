@@ -5,7 +5,7 @@ import { isOccupationCode } from '../occupations/occupations';
 import { calendarDateSchema, createTextSchema, uuidSchema } from './validation';
 
 export const MAX_NOTE_LENGTH = 280;
-export const MAX_NICKNAME_LENGTH = 30;
+const MAX_NICKNAME_LENGTH = 30;
 
 export const streamSchema = Joi.string().valid(...STREAMS);
 export const stateSchema = Joi.string().valid(...STATES);
