@@ -56,3 +56,19 @@ test('a link to a filtered list opens it for a visitor', async ({ page, backend,
   await expect(visitorPage.getByTestId('case-card')).toHaveText([/TAS/]);
   await visitorPage.close();
 });
+
+test('every card follows repeated changes of the colour scheme', async ({ page, backend }) => {
+  await seedCases(backend.db, [buildCase(), buildCase(), buildCase()]);
+  await openApp(page, '/community');
+  const cards = page.getByTestId('case-card');
+  await cards.first().waitFor();
+  const listCardColors = () =>
+    cards.evaluateAll((elements) => [
+      ...new Set(elements.map((card) => getComputedStyle(card).backgroundColor)),
+    ]);
+  const expectedColors = { dark: 'rgb(25, 33, 44)', light: 'rgb(255, 255, 255)' };
+  for (const colorScheme of ['dark', 'light', 'dark']) {
+    await page.emulateMedia({ colorScheme });
+    await expect.poll(listCardColors).toEqual([expectedColors[colorScheme]]);
+  }
+});

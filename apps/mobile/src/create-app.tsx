@@ -2,6 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import type { Services } from './services/services';
 import { AppStateProvider } from './state/app-state-provider';
+import { ColorSchemeProvider } from './ui/color-scheme';
 
 type RouteContext = ComponentProps<typeof ExpoRoot>['context'];
 
@@ -9,7 +10,9 @@ export function createApp(routes: RouteContext, services: Services): () => React
   return function App() {
     return (
       <AppStateProvider services={services}>
-        <ExpoRoot context={routes} />
+        <ColorSchemeProvider>
+          <ExpoRoot context={routes} />
+        </ColorSchemeProvider>
       </AppStateProvider>
     );
   };

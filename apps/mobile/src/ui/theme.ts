@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { use } from 'react';
+import { IsDarkContext } from './color-scheme';
 
 const LIGHT_COLORS = {
   background: '#F4F5F7',
@@ -72,7 +73,7 @@ export const CONTROL_HEIGHT = 48;
 export const CONTENT_COLUMN_STYLE = { width: '100%', maxWidth: 600, alignSelf: 'center' } as const;
 
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return use(IsDarkContext);
 }
 
 export function useColors(): Colors {
