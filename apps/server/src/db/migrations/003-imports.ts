@@ -21,8 +21,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       lodgement_key text not null
     );
     create index on import_rows (source_id, id);
-
-    create index on cases (visa_lodged_at) where source = 'imported';
-    create index on cases (nomination_lodged_at) where source = 'imported';
   `.execute(db);
 }
