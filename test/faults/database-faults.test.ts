@@ -9,11 +9,11 @@ const UNAVAILABLE = { status: 503, body: { error: { code: 'database_unavailable'
 function sendRequests({ servers }, applicant) {
   return Promise.all(
     servers.flatMap((server) => [
-      server.request('GET', '/health'),
-      server.request('GET', '/v1/cases'),
-      server.request('GET', '/v1/stats/DE/261313'),
-      server.request('GET', `/v1/cases/${applicant.caseId}`),
-      server.request('POST', '/v1/auth/email', { body: { email: 'applicant@example.com' } }),
+      server.sendRequest('GET', '/health'),
+      server.sendRequest('GET', '/v1/cases'),
+      server.sendRequest('GET', '/v1/stats/DE/261313'),
+      server.sendRequest('GET', `/v1/cases/${applicant.caseId}`),
+      server.sendRequest('POST', '/v1/auth/email', { body: { email: 'applicant@example.com' } }),
       applicant.sendEdit(server, applicant.buildNoteEdit()),
     ]),
   );

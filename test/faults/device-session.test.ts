@@ -9,18 +9,21 @@ let backend, baseUrl, disk, user;
 
 async function storeSession(email) {
   const { token, ...account } = await backend.createUser(email);
-  await new SessionStore(disk.connect()).set({ token, user: account });
+  await new SessionStore(disk.openStorage()).set({ token, user: account });
   return { ...account, token };
 }
 
 async function openSuspendedTab() {
-  const tab = createHttpServices({ baseUrl, useCookie: true }, disk.connect({ isSuspended: true }));
+  const tab = createHttpServices(
+    { baseUrl, useCookie: true },
+    disk.openStorage({ isSuspended: true }),
+  );
   await tab.data.getConfig();
   return tab;
 }
 
 function startPhone() {
-  return createHttpServices({ baseUrl, useCookie: false }, disk.connect());
+  return createHttpServices({ baseUrl, useCookie: false }, disk.openStorage());
 }
 
 function runBeforeNextResponse(action) {
@@ -37,7 +40,7 @@ async function signOutOffline() {
 }
 
 async function getTokenStatus() {
-  return (await backend.request('GET', '/v1/users/me', { token: user.token })).status;
+  return (await backend.sendRequest('GET', '/v1/users/me', { token: user.token })).status;
 }
 
 beforeEach(async () => {
@@ -51,7 +54,7 @@ afterEach(() => vi.restoreAllMocks());
 
 test('an offline sign-out signs the device out', async () => {
   await signOutOffline();
-  expect(await new SessionStore(disk.connect()).get()).toBeNull();
+  expect(await new SessionStore(disk.openStorage()).get()).toBeNull();
 });
 
 test("the first request after an offline sign-out ends the server's session", async () => {
@@ -64,17 +67,17 @@ test("the first request after an offline sign-out ends the server's session", as
 
 test("a late response does not undo another tab's sign-out", async () => {
   const tab = await openSuspendedTab();
-  runBeforeNextResponse(() => new SessionStore(disk.connect()).set(null));
+  runBeforeNextResponse(() => new SessionStore(disk.openStorage()).set(null));
   await tab.auth.updateUser({ acceptedDisclaimer: true });
   expect(disk.values.size).toBe(0);
 });
 
 test("a late 401 does not end the next account's session", async () => {
   const tab = await openSuspendedTab();
-  await backend.request('DELETE', '/v1/auth/session', { token: user.token });
+  await backend.sendRequest('DELETE', '/v1/auth/session', { token: user.token });
   runBeforeNextResponse(() => storeSession('second@example.com'));
   await expect(tab.data.getOwnCase()).rejects.toMatchObject({ status: 401 });
-  expect((await new SessionStore(disk.connect()).get()).user.email).toBe('second@example.com');
+  expect((await new SessionStore(disk.openStorage()).get()).user.email).toBe('second@example.com');
 });
 
 test("a tab that missed another account's sign-in sends nothing", async () => {
@@ -83,7 +86,7 @@ test("a tab that missed another account's sign-in sends nothing", async () => {
   await expect(tab.auth.updateUser({ acceptedDisclaimer: true })).rejects.toMatchObject({
     detail: { code: 'user_mismatch' },
   });
-  const { body } = await backend.request('GET', '/v1/users/me', { token: user.token });
+  const { body } = await backend.sendRequest('GET', '/v1/users/me', { token: user.token });
   expect(body.acceptedDisclaimerAt).toBeNull();
 });
 

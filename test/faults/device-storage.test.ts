@@ -57,7 +57,7 @@ describe.each([
 
   test('survives the end of a session', async () => {
     const disk = createDisk(text);
-    await clearConfirmedCase(disk.connect(), CASE.ownerId);
+    await clearConfirmedCase(disk.openStorage(), CASE.ownerId);
     expect(disk.values.get(RECORD_KEY)).toBe(text);
   });
 });

@@ -23,10 +23,10 @@ async function readLogEntries() {
 test('a request is logged by route and status, with no address, token, id, query or body', async () => {
   const applicant = await createApplicant(cluster);
   const headers = { 'x-forwarded-for': CLIENT_ADDRESS };
-  await server.request('POST', '/v1/auth/email', { body: { email: EMAIL }, headers });
-  await server.request('GET', `/v1/cases?similarTo=${LODGEMENT_DATE}`);
-  await server.request('POST', `/unknown/${EMAIL}`);
-  await server.request('GET', `/v1/cases/%E0${EMAIL}`);
+  await server.sendRequest('POST', '/v1/auth/email', { body: { email: EMAIL }, headers });
+  await server.sendRequest('GET', `/v1/cases?similarTo=${LODGEMENT_DATE}`);
+  await server.sendRequest('POST', `/unknown/${EMAIL}`);
+  await server.sendRequest('GET', `/v1/cases/%E0${EMAIL}`);
   await applicant.sendEdit(server, applicant.buildNoteEdit(NOTE));
 
   const entries = await readLogEntries();
@@ -63,7 +63,7 @@ test("a forecast job's error is logged with its code, without its message", asyn
     alter table milestones rename to stored_milestones;
     create view milestones as
       select case_id, stage, note::date as date, recorded_at from stored_milestones`);
-  await server.request('GET', '/v1/stats/track-record');
+  await server.sendRequest('GET', '/v1/stats/track-record');
 
   const entries = await readLogEntries();
 

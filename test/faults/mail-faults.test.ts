@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 function requestCode(email) {
-  return server.request('POST', '/v1/auth/email', { body: { email } });
+  return server.sendRequest('POST', '/v1/auth/email', { body: { email } });
 }
 
 test('a stalled mail server times out with "try again", and trying again works', async () => {

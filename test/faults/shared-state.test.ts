@@ -18,14 +18,14 @@ async function countStatuses(requestCount, sendRequest) {
 }
 
 function requestCode(server) {
-  return server.request('POST', '/v1/auth/email', { body: { email: EMAIL } });
+  return server.sendRequest('POST', '/v1/auth/email', { body: { email: EMAIL } });
 }
 
 async function getPublicView(server, caseId) {
   const [detail, list, statistics] = await Promise.all([
-    server.request('GET', `/v1/cases/${caseId}`),
-    server.request('GET', '/v1/cases'),
-    server.request('GET', '/v1/stats/DE/261313'),
+    server.sendRequest('GET', `/v1/cases/${caseId}`),
+    server.sendRequest('GET', '/v1/cases'),
+    server.sendRequest('GET', '/v1/stats/DE/261313'),
   ]);
   return {
     detailStatus: detail.status,
@@ -42,7 +42,7 @@ test('the limit on sign-in e-mails holds across both servers', async () => {
 test('a sign-in code works once across both servers', async () => {
   const { attemptId } = (await requestCode(cluster.servers[0])).body;
   const body = { attemptId, code: cluster.inbox.getLatestMessage(EMAIL).code };
-  const verifyCode = (server) => server.request('POST', '/v1/auth/email/verify', { body });
+  const verifyCode = (server) => server.sendRequest('POST', '/v1/auth/email/verify', { body });
 
   expect(await countStatuses(4, verifyCode)).toEqual({ 200: 1, 400: 3 });
 });
@@ -50,7 +50,7 @@ test('a sign-in code works once across both servers', async () => {
 test("the limit on a user's writes holds across both servers", async () => {
   const { token } = await createApplicant(cluster);
   const body = { acceptedDisclaimer: true };
-  const updateUser = (server) => server.request('PATCH', '/v1/users/me', { token, body });
+  const updateUser = (server) => server.sendRequest('PATCH', '/v1/users/me', { token, body });
 
   expect(await countStatuses(130, updateUser)).toEqual({ 200: 120, 429: 10 });
 });

@@ -7,7 +7,7 @@ const FINGERPRINTS = ['AB', 'CD'].map((byte) => Array(32).fill(byte).join(':'));
 
 test('iOS is told the app and the paths that open in it', async () => {
   const api = await startTestServer({ environment: { IOS_APP_ID: 'ABCDE12345.com.example' } });
-  const { headers, body } = await api.request('GET', APPLE_PATH);
+  const { headers, body } = await api.sendRequest('GET', APPLE_PATH);
 
   expect(headers['content-type']).toContain('application/json');
   expect(body.applinks.details).toEqual([
@@ -25,7 +25,7 @@ test('Android is told the package and each signing certificate', async () => {
   };
   const api = await startTestServer({ environment });
 
-  expect((await api.request('GET', ANDROID_PATH)).body).toEqual([
+  expect((await api.sendRequest('GET', ANDROID_PATH)).body).toEqual([
     {
       relation: ['delegate_permission/common.handle_all_urls'],
       target: {
@@ -39,5 +39,5 @@ test('Android is told the package and each signing certificate', async () => {
 
 test.for([APPLE_PATH, ANDROID_PATH])('%s is a 404 without its settings', async (path) => {
   const api = await startTestServer();
-  expect((await api.request('GET', path)).status).toBe(404);
+  expect((await api.sendRequest('GET', path)).status).toBe(404);
 });

@@ -34,7 +34,7 @@ async function expectCaseCount(expectedCount) {
 
 function setVisibility(visibility) {
   const body = { userId: owner.id, edits: [buildEdit({ details: { visibility } })] };
-  return api.request('POST', `/v1/cases/${record.id}/edits`, { token: owner.token, body });
+  return api.sendRequest('POST', `/v1/cases/${record.id}/edits`, { token: owner.token, body });
 }
 
 beforeEach(async () => {
@@ -54,7 +54,7 @@ test('a case turned private leaves both servers at once, and returns when shared
 });
 
 test('a deleted case leaves both servers at once', async () => {
-  await api.request('DELETE', `/v1/cases/${record.id}`, { token: owner.token });
+  await api.sendRequest('DELETE', `/v1/cases/${record.id}`, { token: owner.token });
   await expectCaseCount(0);
 });
 

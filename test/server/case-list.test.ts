@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 async function listCases(query = {}, token = undefined) {
-  return (await api.request('GET', `/v1/cases?${new URLSearchParams(query)}`, { token })).body;
+  return (await api.sendRequest('GET', `/v1/cases?${new URLSearchParams(query)}`, { token })).body;
 }
 
 test('pages hold 20 cases in order, and only the first has the total', async () => {
@@ -36,7 +36,7 @@ test('a list item equals the detail view without its milestones', async () => {
   const dates = { visa_lodged: '2025-03-01', visa_granted: '2025-09-01' };
   const record = buildCase({ dates, visibility: 'public', nickname: 'wattle', regional: true });
   await seedCases(api.db, [record]);
-  const { milestones, ...summary } = (await api.request('GET', `/v1/cases/${record.id}`)).body;
+  const { milestones, ...summary } = (await api.sendRequest('GET', `/v1/cases/${record.id}`)).body;
   expect((await listCases()).items).toEqual([summary]);
   expect(summary.lastUpdatedAt).toBe(record.lastUpdatedAt);
 });
@@ -67,7 +67,7 @@ test.each([
   'stream=XX',
   'lodgedFrom=2025-02-30',
 ])('%s is a 400', async (query) => {
-  expect((await api.request('GET', `/v1/cases?${query}`)).status).toBe(400);
+  expect((await api.sendRequest('GET', `/v1/cases?${query}`)).status).toBe(400);
 });
 
 test.each(['0000-01-01', '9999-12-31'])('the extreme date %s matches nothing', async (date) => {

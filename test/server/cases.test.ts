@@ -20,7 +20,8 @@ afterEach(() => vi.unstubAllEnvs());
 
 async function sendEdit(edit, caseId = CASE_ID) {
   const body = { userId: user.id, edits: [edit] };
-  return (await api.request('POST', `/v1/cases/${caseId}/edits`, { token: user.token, body })).body;
+  return (await api.sendRequest('POST', `/v1/cases/${caseId}/edits`, { token: user.token, body }))
+    .body;
 }
 
 test.each([
@@ -35,7 +36,7 @@ test.each([
 test('a server in Sydney returns dates unshifted', async () => {
   vi.stubEnv('TZ', 'Australia/Sydney');
   await sendEdit(buildCreateEdit({}, [buildMilestone('visa_lodged', '2026-03-01')]));
-  const { body } = await api.request('GET', `/v1/cases/${CASE_ID}`);
+  const { body } = await api.sendRequest('GET', `/v1/cases/${CASE_ID}`);
   expect(body.visaLodgedAt).toBe('2026-03-01');
 });
 
@@ -69,12 +70,12 @@ test('the database rejects a second case for one account', async () => {
 
 test('deleting a case cascades to its milestones', async () => {
   await sendEdit(buildCreateEdit({}, [buildMilestone('visa_lodged', '2026-03-01')]));
-  await api.request('DELETE', `/v1/cases/${CASE_ID}`, { token: user.token });
+  await api.sendRequest('DELETE', `/v1/cases/${CASE_ID}`, { token: user.token });
   expect(await api.db.selectFrom('milestones').selectAll().execute()).toEqual([]);
 });
 
 test('the OpenAPI description has the schema of an edit request', async () => {
-  const { body } = await api.request('GET', '/v1/openapi.json');
+  const { body } = await api.sendRequest('GET', '/v1/openapi.json');
   const { schema } =
     body.paths['/v1/cases/{id}/edits'].post.requestBody.content['application/json'];
   expect(Object.keys(schema.properties)).toEqual(['userId', 'edits']);
@@ -84,7 +85,7 @@ test('one of several accounts that create the same case id at once gets it', asy
   const users = await Promise.all([1, 2, 3].map((index) => api.createUser(`${index}@example.com`)));
   const responses = await Promise.all(
     users.map(({ id, token }) =>
-      api.request('POST', `/v1/cases/${CASE_ID}/edits`, {
+      api.sendRequest('POST', `/v1/cases/${CASE_ID}/edits`, {
         token,
         body: { userId: id, edits: [buildCreateEdit()] },
       }),
@@ -110,7 +111,7 @@ test('users and imports are never allocated the same label number', async () => 
 test('a request with the JSON content type needs no body', async () => {
   await sendEdit(buildCreateEdit());
   const headers = { 'content-type': 'application/json' };
-  const response = await api.request('DELETE', `/v1/cases/${CASE_ID}`, {
+  const response = await api.sendRequest('DELETE', `/v1/cases/${CASE_ID}`, {
     token: user.token,
     headers,
   });

@@ -12,7 +12,7 @@ beforeEach(async () => {
 });
 
 function confirmChange(body, { token } = user) {
-  return api.request('POST', '/v1/users/me/email/verify', { body, token });
+  return api.sendRequest('POST', '/v1/users/me/email/verify', { body, token });
 }
 
 async function changeEmail(session = user) {
@@ -20,13 +20,13 @@ async function changeEmail(session = user) {
 }
 
 function signInWithCode(body) {
-  return api.request('POST', '/v1/auth/email/verify', { body });
+  return api.sendRequest('POST', '/v1/auth/email/verify', { body });
 }
 
 describe('confirmation', () => {
   test('the address stays until the code is confirmed', async () => {
     await api.requestCode(NEW_EMAIL, user);
-    expect((await api.request('GET', '/v1/users/me', user)).body.email).toBe(OLD_EMAIL);
+    expect((await api.sendRequest('GET', '/v1/users/me', user)).body.email).toBe(OLD_EMAIL);
   });
 
   test('a change code cannot sign in', async () => {
@@ -47,7 +47,7 @@ describe('confirmation', () => {
 
   test('the request does not reveal that an address has an account', async () => {
     await api.createUser(NEW_EMAIL);
-    const { status, body } = await api.request('POST', '/v1/users/me/email', {
+    const { status, body } = await api.sendRequest('POST', '/v1/users/me/email', {
       token: user.token,
       body: { email: NEW_EMAIL },
     });

@@ -13,7 +13,7 @@ beforeEach(async () => {
   startTime = Date.now();
   api.setNow(startTime);
   await api.createUser('applicant@example.com');
-  await api.request('POST', '/v1/auth/email', { body: { email: 'visitor@example.com' } });
+  await api.sendRequest('POST', '/v1/auth/email', { body: { email: 'visitor@example.com' } });
 });
 
 async function hasRows(table) {

@@ -30,11 +30,11 @@ beforeEach(async () => {
 
 async function getForecast() {
   const path = `/v1/stats/place-in-line${formatQueryString(QUERY)}`;
-  return (await api.request('GET', path)).body.forecast;
+  return (await api.sendRequest('GET', path)).body.forecast;
 }
 
 async function getTrackRecord() {
-  return (await api.request('GET', '/v1/stats/track-record')).body;
+  return (await api.sendRequest('GET', '/v1/stats/track-record')).body;
 }
 
 test("the forecast equals core's on the statistics pool", async () => {

@@ -20,18 +20,18 @@ beforeEach(async () => {
   await seedCases(api.db, records);
   users = await Promise.all(records.map((record) => api.createUser(getOwnerEmail(record))));
   await Promise.all(
-    users.map(({ token }) => api.request('PUT', '/v1/users/me/rules-acceptance', { token })),
+    users.map(({ token }) => api.sendRequest('PUT', '/v1/users/me/rules-acceptance', { token })),
   );
   author = users[1];
   moderator = await api.createUser('moderator@example.com', { isModerator: true });
 });
 
 function postComment({ token }, { path = THREAD_PATH, id = randomUUID() } = {}) {
-  return api.request('POST', path, { token, body: { id, body: 'Any news?' } });
+  return api.sendRequest('POST', path, { token, body: { id, body: 'Any news?' } });
 }
 
 function reportComment({ token }, commentId) {
-  return api.request('POST', '/v1/reports', { token, body: { commentId, reason: 'Spam' } });
+  return api.sendRequest('POST', '/v1/reports', { token, body: { commentId, reason: 'Spam' } });
 }
 
 async function postReportedComment(reporters) {
@@ -55,7 +55,7 @@ async function hasWaitingSession() {
 }
 
 async function getCommentCount() {
-  return (await api.request('GET', `/v1/cases/${records[0].id}`)).body.commentCount;
+  return (await api.sendRequest('GET', `/v1/cases/${records[0].id}`)).body.commentCount;
 }
 
 test('racing reports, each sent twice, count each account once', async () => {
@@ -76,7 +76,7 @@ test('a hidden comment still awaits review after its reporters delete their acco
   const commentId = await postReportedComment(users.slice(2, 5));
   await Promise.all(users.slice(2, 5).map(deleteUser));
   expect(await selectRows('comments')).toMatchObject([{ hidden: true, reportCount: 0 }]);
-  expect((await api.request('GET', '/v1/reports', moderator)).body.items).toMatchObject([
+  expect((await api.sendRequest('GET', '/v1/reports', moderator)).body.items).toMatchObject([
     { commentId },
   ]);
 });
@@ -90,7 +90,7 @@ test("users who comment on each other's cases can be deleted at once", async () 
 
 test('the log keeps no id of a deleted moderator, owner or comment', async () => {
   const commentId = await postReportedComment([]);
-  await api.request('PATCH', `${THREAD_PATH}/${commentId}`, {
+  await api.sendRequest('PATCH', `${THREAD_PATH}/${commentId}`, {
     token: moderator.token,
     body: { hidden: true },
   });
@@ -102,7 +102,7 @@ test('the log keeps no id of a deleted moderator, owner or comment', async () =>
 
 test("a user's export lists a report and a block without the other account's id", async () => {
   const commentId = await postReportedComment([users[0]]);
-  await api.request('POST', '/v1/blocks', { token: users[0].token, body: { commentId } });
+  await api.sendRequest('POST', '/v1/blocks', { token: users[0].token, body: { commentId } });
   const content = await exportUserContent(api.db, users[0].id);
   expect(content).toMatchObject({
     reports: [{ commentId }],
@@ -135,7 +135,8 @@ test('a malformed cursor is a 400 on every list', async () => {
   const urls = paths.flatMap((path) =>
     ['x', '-1', '%00', '9'.repeat(30)].map((cursor) => `${path}?cursor=${cursor}`),
   );
-  for (const url of urls) expect((await api.request('GET', url, moderator)).status, url).toBe(400);
+  for (const url of urls)
+    expect((await api.sendRequest('GET', url, moderator)).status, url).toBe(400);
 });
 
 test("deleting a case does not deadlock with the deletion of a commenter's account", async () => {
@@ -145,7 +146,7 @@ test("deleting a case does not deadlock with the deletion of a commenter's accou
     // These are the locks that an account's deletion holds just before it updates the case's count.
     await transaction.deleteFrom('users').where('id', '=', randomUUID()).execute();
     await transaction.selectFrom('comments').select('id').forUpdate().execute();
-    response = api.request('DELETE', `/v1/cases/${records[0].id}`, users[0]);
+    response = api.sendRequest('DELETE', `/v1/cases/${records[0].id}`, users[0]);
     await waitUntil(hasWaitingSession);
     await transaction.deleteFrom('users').where('id', '=', author.id).execute();
   });

@@ -13,11 +13,11 @@ beforeEach(async () => {
 });
 
 function deleteAccount() {
-  return api.request('DELETE', '/v1/users/me', { token: account.token });
+  return api.sendRequest('DELETE', '/v1/users/me', { token: account.token });
 }
 
 async function exportData() {
-  return (await api.request('GET', '/v1/users/me/export', { token: account.token })).body;
+  return (await api.sendRequest('GET', '/v1/users/me/export', { token: account.token })).body;
 }
 
 /** Returns the name of every table with a row that contains one of `values`. */
@@ -60,7 +60,7 @@ describe('export', () => {
 
   test('holds a display name that a client has set', async () => {
     const body = { displayName: ' Wattle ' };
-    await api.request('PATCH', '/v1/users/me', { token: account.token, body });
+    await api.sendRequest('PATCH', '/v1/users/me', { token: account.token, body });
     expect((await exportData()).user.displayName).toBe('Wattle');
   });
 
@@ -115,7 +115,7 @@ describe('deletion', () => {
 
   test("leaves the comment out of another timeline's count", async () => {
     await deleteAccount();
-    const { body } = await api.request('GET', `/v1/cases/${account.otherCaseId}`);
+    const { body } = await api.sendRequest('GET', `/v1/cases/${account.otherCaseId}`);
     expect(body.commentCount).toBe(1);
   });
 

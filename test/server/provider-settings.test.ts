@@ -31,12 +31,12 @@ describe('settings', () => {
 
 describe('with no provider configured', () => {
   test('the configuration offers none', async () => {
-    const { body } = await (await startTestServer()).request('GET', '/v1/config');
+    const { body } = await (await startTestServer()).sendRequest('GET', '/v1/config');
     expect(body).toMatchObject({ googleClientId: null, hasAppleSignIn: false });
   });
 
   test('the headers allow nothing for Google', async () => {
-    const { headers } = await (await startTestServer()).request('GET', '/v1/config');
+    const { headers } = await (await startTestServer()).sendRequest('GET', '/v1/config');
     expect(headers).toMatchObject({
       'content-security-policy': expect.not.stringContaining('google'),
       'cross-origin-opener-policy': 'same-origin',
@@ -49,14 +49,14 @@ describe('with no provider configured', () => {
     ['apple', { idToken: 'token', nonce: 'nonce', authorizationCode: 'code' }],
   ])('sign-in with %s is refused', async (provider, body) => {
     const api = await startTestServer();
-    const response = await api.request('POST', `/v1/auth/${provider}`, { body });
+    const response = await api.sendRequest('POST', `/v1/auth/${provider}`, { body });
     expect(response.body.error.code).toBe('provider_disabled');
   });
 });
 
 describe('with both providers configured', () => {
   test('the configuration offers both', async () => {
-    const { body } = await (await startProviderServer()).request('GET', '/v1/config');
+    const { body } = await (await startProviderServer()).sendRequest('GET', '/v1/config');
     expect(body).toMatchObject({
       googleClientId: PROVIDER_SETTINGS.GOOGLE_CLIENT_ID,
       hasAppleSignIn: true,
@@ -64,7 +64,7 @@ describe('with both providers configured', () => {
   });
 
   test("the headers allow Google's script, popup and origin check", async () => {
-    const { headers } = await (await startProviderServer()).request('GET', '/v1/config');
+    const { headers } = await (await startProviderServer()).sendRequest('GET', '/v1/config');
     expect(headers).toMatchObject({
       'content-security-policy': expect.stringMatching(/script-src [^;]*google\.com\/gsi\/client/),
       'cross-origin-opener-policy': 'same-origin-allow-popups',

@@ -17,11 +17,11 @@ beforeEach(async () => {
 });
 
 function putTimes(fields = {}) {
-  return api.request('PUT', PATH, { token: moderator.token, body: { ...TIMES, ...fields } });
+  return api.sendRequest('PUT', PATH, { token: moderator.token, body: { ...TIMES, ...fields } });
 }
 
 async function listTimes() {
-  return (await api.request('GET', '/v1/published-times')).body.items;
+  return (await api.sendRequest('GET', '/v1/published-times')).body.items;
 }
 
 test('a new database has no published times', async () => {
@@ -36,7 +36,7 @@ test("a second PUT replaces a stream's times", async () => {
 
 test("DELETE removes a stream's times", async () => {
   await putTimes();
-  await api.request('DELETE', PATH, { token: moderator.token });
+  await api.sendRequest('DELETE', PATH, { token: moderator.token });
   expect(await listTimes()).toEqual([]);
 });
 
@@ -45,14 +45,14 @@ test.each([
   ['TRT', null],
 ])('Place In Line for %s has the times of that stream only', async (stream, expectedTimes) => {
   await putTimes();
-  const { body } = await api.request('GET', `/v1/stats/place-in-line?stream=${stream}`);
+  const { body } = await api.sendRequest('GET', `/v1/stats/place-in-line?stream=${stream}`);
   expect(body.publishedTimes).toEqual(expectedTimes);
 });
 
 test.each(['PUT', 'DELETE'])('%s needs a moderator', async (method) => {
   const { token } = await api.createUser('applicant@example.com');
-  expect((await api.request(method, PATH, { body: TIMES })).status).toBe(401);
-  expect((await api.request(method, PATH, { body: TIMES, token })).status).toBe(403);
+  expect((await api.sendRequest(method, PATH, { body: TIMES })).status).toBe(401);
+  expect((await api.sendRequest(method, PATH, { body: TIMES, token })).status).toBe(403);
 });
 
 test.each([

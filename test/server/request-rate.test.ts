@@ -11,7 +11,7 @@ beforeEach(async () => {
 
 function listCases(remoteAddress, forwardedAddress) {
   const headers = forwardedAddress && { 'x-forwarded-for': forwardedAddress };
-  return api.request('GET', '/v1/cases', { remoteAddress, headers });
+  return api.sendRequest('GET', '/v1/cases', { remoteAddress, headers });
 }
 
 test('a visitor past the limit gets a 429 that says when to retry', async () => {

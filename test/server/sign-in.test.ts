@@ -11,7 +11,7 @@ beforeEach(async () => {
 });
 
 function postEmail(body, remoteAddress) {
-  return api.request('POST', '/v1/auth/email', { body, remoteAddress });
+  return api.sendRequest('POST', '/v1/auth/email', { body, remoteAddress });
 }
 
 async function requestCode(fields = {}) {
@@ -20,11 +20,11 @@ async function requestCode(fields = {}) {
 }
 
 function verifyCode(body, headers) {
-  return api.request('POST', '/v1/auth/email/verify', { body, headers });
+  return api.sendRequest('POST', '/v1/auth/email/verify', { body, headers });
 }
 
 async function getUserStatus(token) {
-  return (await api.request('GET', '/v1/users/me', { token })).status;
+  return (await api.sendRequest('GET', '/v1/users/me', { token })).status;
 }
 
 async function countAcceptedSends(requestCount, sendRequest) {
@@ -37,7 +37,7 @@ async function countAcceptedSends(requestCount, sendRequest) {
 describe('codes', () => {
   test('the e-mailed code starts a session', async () => {
     const { body } = await verifyCode(await requestCode());
-    const user = await api.request('GET', '/v1/users/me', { token: body.token });
+    const user = await api.sendRequest('GET', '/v1/users/me', { token: body.token });
     expect(user.body).toMatchObject({ email: EMAIL, isModerator: false });
   });
 
@@ -162,7 +162,7 @@ describe('sessions', () => {
 
   test('signing out ends the session', async () => {
     const { token } = await api.createUser(EMAIL);
-    await api.request('DELETE', '/v1/auth/session', { token });
+    await api.sendRequest('DELETE', '/v1/auth/session', { token });
     expect(await getUserStatus(token)).toBe(401);
   });
 
@@ -181,7 +181,7 @@ describe('sessions', () => {
   ])('a cookie write from %s answers %i', async (origin, expectedStatus) => {
     const { token } = await api.createUser(EMAIL);
     const headers = { cookie: `session=${token}`, origin };
-    const response = await api.request('PATCH', '/v1/users/me', { headers, body: {} });
+    const response = await api.sendRequest('PATCH', '/v1/users/me', { headers, body: {} });
     expect(response.status).toBe(expectedStatus);
   });
 });

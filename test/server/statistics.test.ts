@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 async function getBody(path, query = {}) {
-  const { status, body } = await api.request('GET', path + formatQueryString(query));
+  const { status, body } = await api.sendRequest('GET', path + formatQueryString(query));
   expect(status).toBe(200);
   return body;
 }
@@ -75,7 +75,7 @@ test.each([
   '/v1/stats/place-in-line?stream=DE&visaLodgedAt=1999-12-31',
   '/v1/stats/place-in-line?stream=DE&visaLodgedAt=2030-01-01',
 ])('%s is a 400', async (path) => {
-  expect((await api.request('GET', path)).status).toBe(400);
+  expect((await api.sendRequest('GET', path)).status).toBe(400);
 });
 
 test.each([

@@ -15,22 +15,23 @@ export const PERSONAL_TEXT = {
 
 /** Creates an account with rows in every table that references users. `api` has providers. */
 export async function createBusyAccount(api) {
-  async function send({ token }, method, path, body) {
-    const response = await api.request(method, path, { token, body });
+  async function sendAsUser({ token }, method, path, body) {
+    const response = await api.sendRequest(method, path, { token, body });
     expect(response.body?.error).toBeUndefined();
     return response.body;
   }
 
   async function createCase(user, edits) {
     const caseId = randomUUID();
-    await send(user, 'POST', `/v1/cases/${caseId}/edits`, { userId: user.id, edits });
+    await sendAsUser(user, 'POST', `/v1/cases/${caseId}/edits`, { userId: user.id, edits });
     return caseId;
   }
 
   async function postComment(user, caseId, body) {
-    await send(user, 'PUT', '/v1/users/me/rules-acceptance');
-    return (await send(user, 'POST', `/v1/cases/${caseId}/comments`, { id: randomUUID(), body }))
-      .id;
+    await sendAsUser(user, 'PUT', '/v1/users/me/rules-acceptance');
+    return (
+      await sendAsUser(user, 'POST', `/v1/cases/${caseId}/comments`, { id: randomUUID(), body })
+    ).id;
   }
 
   const { email, pendingEmail, appleSubject, nickname, note, comment, reportReason } =
@@ -54,14 +55,17 @@ export async function createBusyAccount(api) {
   const commentId = await postComment(user, otherCaseId, comment);
   const otherCommentId = await postComment(other, otherCaseId, 'Still waiting');
   await postComment(other, caseId, 'Good luck');
-  await send(user, 'POST', '/v1/reports', { commentId: otherCommentId, reason: reportReason });
-  await send(user, 'PATCH', `/v1/cases/${otherCaseId}/comments/${otherCommentId}`, {
+  await sendAsUser(user, 'POST', '/v1/reports', {
+    commentId: otherCommentId,
+    reason: reportReason,
+  });
+  await sendAsUser(user, 'PATCH', `/v1/cases/${otherCaseId}/comments/${otherCommentId}`, {
     hidden: false,
   });
-  await send(user, 'POST', '/v1/blocks', { commentId: otherCommentId });
-  await send(other, 'POST', '/v1/reports', { commentId, reason: 'Off topic' });
-  await send(other, 'POST', '/v1/bans', { commentId });
-  await send(other, 'POST', '/v1/blocks', { commentId });
+  await sendAsUser(user, 'POST', '/v1/blocks', { commentId: otherCommentId });
+  await sendAsUser(other, 'POST', '/v1/reports', { commentId, reason: 'Off topic' });
+  await sendAsUser(other, 'POST', '/v1/bans', { commentId });
+  await sendAsUser(other, 'POST', '/v1/blocks', { commentId });
 
   const imported = buildCase({ source: 'imported', labelNumber: 1 });
   await seedCases(api.db, [imported]);

@@ -16,7 +16,7 @@ export function createFaultyStorage(values = new Map()) {
   });
 
   /** Returns the `KeyValueStorage` of one process or browser tab. A suspended tab gets no events. */
-  function connect({ isSuspended = false } = {}) {
+  function openStorage({ isSuspended = false } = {}) {
     const storage = {
       get,
       async update(key, transform) {
@@ -34,6 +34,6 @@ export function createFaultyStorage(values = new Map()) {
     return storage;
   }
 
-  const disk = { values, connect, isReadFailing: false, isWriteFailing: false };
+  const disk = { values, openStorage, isReadFailing: false, isWriteFailing: false };
   return disk;
 }

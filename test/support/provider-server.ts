@@ -13,7 +13,7 @@ export async function startProviderServer() {
   });
 
   function submitProof(provider, body) {
-    return api.request('POST', `/v1/auth/${provider}`, { body });
+    return api.sendRequest('POST', `/v1/auth/${provider}`, { body });
   }
 
   async function signInWithProvider(provider, claims, options) {
@@ -23,12 +23,12 @@ export async function startProviderServer() {
   /** Requests a sign-in code, or with `token` the code of a change of address. */
   async function requestCode(email, { token, remoteAddress } = {}) {
     const path = token ? '/v1/users/me/email' : '/v1/auth/email';
-    const { body } = await api.request('POST', path, { body: { email }, token, remoteAddress });
+    const { body } = await api.sendRequest('POST', path, { body: { email }, token, remoteAddress });
     return { attemptId: body.attemptId, code: api.inbox.getLatestMessage(email).code };
   }
 
   async function getSessionStatus(token) {
-    return (await api.request('GET', '/v1/users/me', { token })).status;
+    return (await api.sendRequest('GET', '/v1/users/me', { token })).status;
   }
 
   return { ...api, issuer, submitProof, signInWithProvider, requestCode, getSessionStatus };

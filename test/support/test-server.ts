@@ -27,7 +27,7 @@ export async function startTestServer({ environment = {}, logger = false, ...dep
   const server = await createServer({ settings, pool, mailer, getNow, ...dependencies }, logger);
   onTestFinished(() => Promise.all([server.close(), inbox.close()]));
 
-  async function request(method, path, { body, token, headers, remoteAddress } = {}) {
+  async function sendRequest(method, path, { body, token, headers, remoteAddress } = {}) {
     const authorization = token ? { authorization: `Bearer ${token}` } : {};
     const response = await server.inject({
       method,
@@ -54,5 +54,5 @@ export async function startTestServer({ environment = {}, logger = false, ...dep
     fixedNow = new Date(timestamp);
   }
 
-  return { server, settings, db, inbox, request, createUser, setNow };
+  return { server, settings, db, inbox, sendRequest, createUser, setNow };
 }

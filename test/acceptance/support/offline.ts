@@ -20,7 +20,7 @@ export async function createOwnerDevice(fields = {}, otherRecords = []) {
   const disk = createFaultyStorage(new Map([[DISCLAIMER_KEY, 'accepted']]));
   const device = {
     ...services,
-    storage: disk.connect(),
+    storage: disk.openStorage(),
     data: mapValues(data, (sendRequest) => async (...parameters) => {
       if (!networkState.isConnected) throw new NetworkError();
       return sendRequest(...parameters);
@@ -52,5 +52,5 @@ export function copyWithChangedCache(device, disk, changeQuery) {
   const cache = JSON.parse(disk.values.get(QUERY_CACHE_KEY));
   cache.clientState.queries.forEach(changeQuery);
   const values = new Map(disk.values).set(QUERY_CACHE_KEY, JSON.stringify(cache));
-  return { ...device, storage: createFaultyStorage(values).connect() };
+  return { ...device, storage: createFaultyStorage(values).openStorage() };
 }

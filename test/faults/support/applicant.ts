@@ -12,7 +12,7 @@ export async function createApplicant({ db }) {
 
   function sendEdit(server, edit) {
     const body = { userId: record.ownerId, edits: [edit] };
-    return server.request('POST', `/v1/cases/${record.id}/edits`, { token, body });
+    return server.sendRequest('POST', `/v1/cases/${record.id}/edits`, { token, body });
   }
 
   return {

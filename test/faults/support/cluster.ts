@@ -56,8 +56,10 @@ export async function startCluster({ serverCount = 2, settings = {} } = {}) {
       ...settings,
     });
     onTestFinished(() => server.stop('SIGKILL'));
-    const request = (method, path, options) => sendRequest(server.url + path, method, options);
-    return { ...server, request };
+    return {
+      ...server,
+      sendRequest: (method, path, options) => sendRequest(server.url + path, method, options),
+    };
   }
 
   const servers = await Promise.all(Array.from({ length: serverCount }, startServer));

@@ -35,10 +35,13 @@ async function seedCommunity(api) {
   const moderator = await api.createUser(getOwnerEmail(ownCase), { isModerator: true });
   const commenter = await api.createUser(getOwnerEmail(otherCase));
   for (const { token } of [moderator, commenter]) {
-    await api.request('PUT', '/v1/users/me/rules-acceptance', { token });
+    await api.sendRequest('PUT', '/v1/users/me/rules-acceptance', { token });
   }
   const body = { id: randomUUID(), body: 'Good luck' };
-  await api.request('POST', `/v1/cases/${ownCase.id}/comments`, { token: commenter.token, body });
+  await api.sendRequest('POST', `/v1/cases/${ownCase.id}/comments`, {
+    token: commenter.token,
+    body,
+  });
   return { moderator, ownCase, otherCase, commentId: body.id };
 }
 
@@ -73,7 +76,7 @@ export async function startRouteClient(route) {
     for (const table of ['rateLimits', 'milestones', 'reports']) {
       await api.db.deleteFrom(table).execute();
     }
-    return api.request(route.method, formatUrl(route, input), {
+    return api.sendRequest(route.method, formatUrl(route, input), {
       token: moderator.token,
       body: payload,
       headers: { ...(payload !== undefined && { 'content-type': 'application/json' }), ...headers },

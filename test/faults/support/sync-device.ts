@@ -25,7 +25,7 @@ export async function startSyncDevice(data, userId, disk = createFaultyStorage()
       device.caseSync = new CaseSync({
         userId,
         data: connection,
-        storage: disk.connect(),
+        storage: disk.openStorage(),
         createId: randomUUID,
         onRecordChange: (record) => (device.record = record),
         onSyncEnd: (error) => (device.syncError = error),

@@ -55,7 +55,7 @@ export class SyncSimulation {
     client.caseSync = new CaseSync({
       userId: this.userId,
       data: this.connectToBackend(client.device.session),
-      storage: client.device.disk.connect(),
+      storage: client.device.disk.openStorage(),
       createId: this.createId,
       onRecordChange: (record) => client.records.push(record),
       onSyncEnd: () => undefined,
@@ -67,7 +67,7 @@ export class SyncSimulation {
   async signInAgain(device) {
     const clients = this.clients.filter((client) => client.device === device);
     for (const { caseSync } of clients) caseSync.stop();
-    await clearConfirmedCase(device.disk.connect(), this.userId).catch(() => undefined);
+    await clearConfirmedCase(device.disk.openStorage(), this.userId).catch(() => undefined);
     device.session.setUserId(null);
     device.session = this.createSession();
     for (const client of clients) this.restartClient(client);

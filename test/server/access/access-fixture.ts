@@ -48,10 +48,10 @@ export async function createAccessFixture(caseFields) {
   async function requestAs(role, method, path, body) {
     const isModerator = role === 'moderator';
     const user = people[role] && (await api.createUser(people[role].email, { isModerator }));
-    return api.request(method, path, { body, token: user?.token });
+    return api.sendRequest(method, path, { body, token: user?.token });
   }
 
-  async function arrange(...args) {
+  async function sendSetupRequest(...args) {
     const { status, body } = await requestAs(...args);
     expect(status, args.join(' ')).toBeLessThan(300);
     return body;
@@ -60,19 +60,22 @@ export async function createAccessFixture(caseFields) {
   const caseId = people.owner.record.id;
   const commentIds = mapValues(people, () => randomUUID());
   for (const [role, id] of Object.entries(commentIds)) {
-    await arrange(role, 'PUT', '/v1/users/me/rules-acceptance');
-    await arrange(role, 'POST', `/v1/cases/${caseId}/comments`, { id, body: 'Any news?' });
+    await sendSetupRequest(role, 'PUT', '/v1/users/me/rules-acceptance');
+    await sendSetupRequest(role, 'POST', `/v1/cases/${caseId}/comments`, { id, body: 'Any news?' });
   }
-  await arrange('owner', 'POST', `/v1/cases/${imported.id}/comments`, {
+  await sendSetupRequest('owner', 'POST', `/v1/cases/${imported.id}/comments`, {
     id: randomUUID(),
     body: 'Same dates',
   });
-  await arrange('owner', 'POST', '/v1/blocks', { commentId: commentIds.blocked });
-  await arrange('other', 'POST', '/v1/blocks', { commentId: commentIds.owner });
-  await arrange('author', 'POST', '/v1/reports', { commentId: commentIds.owner, reason: 'Spam' });
-  await arrange('author', 'POST', '/v1/reports', { caseId, reason: 'Spam' });
-  await arrange('author', 'POST', `/v1/cases/${imported.id}/claims`);
-  await arrange('moderator', 'POST', '/v1/bans', { commentId: commentIds.author });
+  await sendSetupRequest('owner', 'POST', '/v1/blocks', { commentId: commentIds.blocked });
+  await sendSetupRequest('other', 'POST', '/v1/blocks', { commentId: commentIds.owner });
+  await sendSetupRequest('author', 'POST', '/v1/reports', {
+    commentId: commentIds.owner,
+    reason: 'Spam',
+  });
+  await sendSetupRequest('author', 'POST', '/v1/reports', { caseId, reason: 'Spam' });
+  await sendSetupRequest('author', 'POST', `/v1/cases/${imported.id}/claims`);
+  await sendSetupRequest('moderator', 'POST', '/v1/bans', { commentId: commentIds.author });
   await api.db.updateTable('cases').set(caseFields).where('id', '=', caseId).execute();
 
   return { people, requestAs, caseId, importedId: imported.id, commentId: commentIds.owner };
