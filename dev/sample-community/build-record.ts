@@ -1,3 +1,5 @@
+import { createUserCaseRecord } from '@visa-timeline/core/case/case-record';
+import { DEFAULT_REPLY_DAYS } from '@visa-timeline/core/case/dates-to-watch';
 import { sortMilestones } from '@visa-timeline/core/case/timeline';
 import type { CaseDetails, CaseRecord } from '@visa-timeline/core/case/types';
 import {
@@ -9,7 +11,6 @@ import type { Activity } from './draw-activity';
 import { drawNote } from './draw-text';
 import type { Random } from './random';
 
-const REPLY_PERIOD_DAYS = 28;
 // 00:00 to 10:00 UTC is daytime on the same date everywhere in Australia.
 const MAX_EDIT_TIME_SECONDS = 10 * 3600;
 
@@ -36,18 +37,12 @@ export function buildRecord(
     stage,
     date: fromEpochDay(epochDay),
     note: details.visibility === 'public' ? drawNote(random, stage) : null,
-    dueDate: stage === 'further_info_requested' ? fromEpochDay(epochDay + REPLY_PERIOD_DAYS) : null,
+    dueDate:
+      stage === 'further_info_requested' ? fromEpochDay(epochDay + DEFAULT_REPLY_DAYS) : null,
     recordedAt: toTimestamp(reportedDay),
   }));
-  return {
+  const editableCase = {
     id: random.drawUuid(),
-    ownerId: random.drawUuid(),
-    labelNumber,
-    source: 'user',
-    verified: false,
-    isActivityKnown: true,
-    isTextHidden: false,
-    commentCount: 0,
     revision: activity.editDays.length,
     createdAt: toTimestamp(activity.joinedDay),
     lastUpdatedAt: toTimestamp(Math.max(...activity.editDays)),
@@ -55,4 +50,5 @@ export function buildRecord(
     milestones: sortMilestones(milestones),
     ...details,
   };
+  return createUserCaseRecord(editableCase, random.drawUuid(), labelNumber);
 }

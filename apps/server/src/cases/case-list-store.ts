@@ -1,4 +1,5 @@
 import type { CaseSummarySource } from '@visa-timeline/core/access/case-views';
+import { DETAIL_FIELDS } from '@visa-timeline/core/case/enums';
 import { defineBatchedLookup } from '../db/batched-lookup';
 import { definePreparedQuery, formatColumns, formatTimestampColumns } from '../db/prepared-query';
 
@@ -10,15 +11,7 @@ const SUMMARY_FIELDS = [
   'verified',
   'isTextHidden',
   'commentCount',
-  'stream',
-  'occupationCode',
-  'state',
-  'visibility',
-  'nickname',
-  'onshore',
-  'regional',
-  'accredited',
-  'prioritySector',
+  ...DETAIL_FIELDS,
   'nominationLodgedAt',
   'visaLodgedAt',
   'grantedAt',

@@ -1,5 +1,6 @@
 import { canViewCase, type Viewer } from '@visa-timeline/core/access/case-access';
 import { createCaseUnavailableError } from '@visa-timeline/core/api/errors';
+import { DETAIL_FIELDS } from '@visa-timeline/core/case/enums';
 import { deriveProgress } from '@visa-timeline/core/case/timeline';
 import type { CaseRecord, EditableCase } from '@visa-timeline/core/case/types';
 import { chunk, pick } from 'es-toolkit';
@@ -9,20 +10,7 @@ import type { Database } from '../db/connection';
 
 const INSERT_BATCH_SIZE = 1000;
 
-const EDITABLE_COLUMNS = [
-  'stream',
-  'occupationCode',
-  'state',
-  'visibility',
-  'nickname',
-  'onshore',
-  'regional',
-  'accredited',
-  'prioritySector',
-  'revision',
-  'createdAt',
-  'lastUpdatedAt',
-] as const;
+const EDITABLE_COLUMNS = [...DETAIL_FIELDS, 'revision', 'createdAt', 'lastUpdatedAt'] as const;
 
 type CaseMilestones = Pick<EditableCase, 'id' | 'milestones'>;
 

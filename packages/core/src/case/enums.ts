@@ -30,6 +30,16 @@ export type Stage = (typeof STAGES)[number];
 export const OPTIONAL_ANSWERS = ['onshore', 'regional', 'accredited', 'prioritySector'] as const;
 export type OptionalAnswer = (typeof OPTIONAL_ANSWERS)[number];
 
+/** The keys of `CaseDetails`. */
+export const DETAIL_FIELDS = [
+  'stream',
+  'occupationCode',
+  'state',
+  'visibility',
+  'nickname',
+  ...OPTIONAL_ANSWERS,
+] as const;
+
 export type CaseSource = 'user' | 'imported';
 
 export function isOutcomeStage(stage: Stage | null): stage is OutcomeStage {

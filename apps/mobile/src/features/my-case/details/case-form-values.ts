@@ -1,5 +1,5 @@
 import type { CaseChange } from '@visa-timeline/core/api/edits';
-import type { Stream, Visibility } from '@visa-timeline/core/case/enums';
+import { DETAIL_FIELDS, type Stream, type Visibility } from '@visa-timeline/core/case/enums';
 import { matchMilestones, type MilestoneDraft } from '@visa-timeline/core/case/match-milestones';
 import { findMilestone } from '@visa-timeline/core/case/timeline';
 import type { CaseDetails, EditableCase } from '@visa-timeline/core/case/types';
@@ -31,7 +31,6 @@ const EMPTY_DETAILS = {
   accredited: null,
   prioritySector: null,
 };
-const DETAIL_KEYS = Object.keys(EMPTY_DETAILS) as (keyof CaseDetails)[];
 
 /** Returns `values` with `details` and `milestones` entered over them. */
 export function fillCaseForm(
@@ -41,7 +40,7 @@ export function fillCaseForm(
 ): CaseFormValues {
   const filled = {
     ...values,
-    ...pick(details, DETAIL_KEYS),
+    ...pick(details, DETAIL_FIELDS),
     nickname: details.nickname ?? values.nickname,
   };
   for (const stage of LODGEMENT_STAGES) {
@@ -73,7 +72,7 @@ export function toCaseChange(
   myCase: EditableCase | null,
 ): CaseChange {
   const milestones = myCase?.milestones ?? [];
-  const changedKeys = DETAIL_KEYS.filter((key) => !myCase || values[key] !== initialValues[key]);
+  const changedKeys = DETAIL_FIELDS.filter((key) => !myCase || values[key] !== initialValues[key]);
   const drafts = [...values.addedMilestones];
   const remove: string[] = [];
   for (const stage of LODGEMENT_STAGES) {
